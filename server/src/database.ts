@@ -1,0 +1,115 @@
+import path from 'node:path';
+import {
+  ConnectionError,
+  QueryTypes,
+  Sequelize,
+  type Transaction,
+} from 'sequelize';
+import { Umzug, type UmzugStorage } from 'umzug';
+import { StartupError } from './config';
+import { defineModels, type Models } from './models';
+
+export interface Database extends Models {
+  url: string;
+  sequelize: Sequelize;
+  /** Runs `sql` with `$name` parameters bound, and returns its rows. */
+  queryRows<Row extends object>(
+    sql: string,
+    bind?: Record<string, unknown>,
+    transaction?: Transaction,
+  ): Promise<Row[]>;
+}
+
+export function createDatabase(url: string, poolSize: number): Database {
+  const sequelize = new Sequelize(url, {
+    logging: false,
+    define: { timestamps: false, freezeTableName: true },
+    pool: { max: poolSize, acquire: 10_000 },
+    // JIT compilation costs the analytics aggregates more than it saves.
+    dialectOptions: {
+      options: '-c jit=off',
+      keepAlive: true,
+      connectionTimeoutMillis: 10_000,
+    },
+  });
+  return {
+    ...defineModels(sequelize),
+    url,
+    sequelize,
+    queryRows: (sql, bind, transaction) =>
+      sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
+  };
+}
+
+export async function assertConnection(sequelize: Sequelize): Promise<void> {
+  try {
+    await sequelize.authenticate();
+  } catch (error) {
+    if (!(error instanceof ConnectionError)) {
+      throw error;
+    }
+    const { host, port } = sequelize.config;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${host}:${port} (${error.message || 'connection refused'}). Start it, or set DATABASE_URL.`,
+    );
+  }
+}
+
+export interface MigrationContext {
+  runSql: (sql: string) => Promise<unknown>;
+}
+
+export type Migration = (parameters: {
+  context: MigrationContext;
+}) => Promise<unknown>;
+
+/** Applies all pending migrations in one transaction, under a lock that other instances wait for. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const { sequelize } = database;
+  await assertConnection(sequelize);
+  await sequelize.transaction(async transaction => {
+    const context: MigrationContext = {
+      runSql: sql => sequelize.query(sql, { transaction }),
+    };
+    await context.runSql(
+      `SELECT pg_advisory_xact_lock(hashtext('inkfield.migrations'))`,
+    );
+    await context.runSql(
+      'CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)',
+    );
+
+    // Umzug's SequelizeStorage writes outside the transaction, so a crash could repeat a migration.
+    const storage: UmzugStorage = {
+      async executed() {
+        const rows = await database.queryRows<{ name: string }>(
+          'SELECT name FROM migrations',
+          {},
+          transaction,
+        );
+        return rows.map(row => row.name);
+      },
+      async logMigration({ name }) {
+        await database.queryRows(
+          'INSERT INTO migrations VALUES ($name)',
+          { name },
+          transaction,
+        );
+      },
+      async unlogMigration({ name }) {
+        await database.queryRows(
+          'DELETE FROM migrations WHERE name = $name',
+          { name },
+          transaction,
+        );
+      },
+    };
+    await new Umzug({
+      migrations: {
+        glob: ['*.ts', { cwd: path.join(__dirname, 'migrations') }],
+      },
+      context,
+      storage,
+      logger: undefined,
+    }).up();
+  });
+}

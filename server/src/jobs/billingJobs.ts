@@ -1,0 +1,3 @@
+import type { Job } from './jobQueue';
+
+export const billingJobs: Job[] = [];

@@ -1,0 +1,21 @@
+import type { Migration } from '../database';
+
+// The `mediaId` check is deferred, because deleting a template cascades to media and answers in either order.
+export const up: Migration = ({ context }) =>
+  context.runSql(`
+    CREATE TABLE answers (
+      id uuid NOT NULL DEFAULT gen_random_uuid(),
+      "responseId" uuid NOT NULL REFERENCES responses ON DELETE CASCADE,
+      "questionId" uuid NOT NULL REFERENCES questions ON DELETE CASCADE,
+      "order" integer NOT NULL,
+      "dateValue" date,
+      "numberValue" double precision,
+      "mediaId" uuid REFERENCES media DEFERRABLE INITIALLY DEFERRED,
+      "choiceValues" text[],
+      "textValue" text,
+      PRIMARY KEY ("responseId", "order"),
+      CHECK (num_nonnulls("textValue", "numberValue", "choiceValues", "dateValue", "mediaId") > 0)
+    );
+    CREATE INDEX answers_question ON answers ("questionId");
+    CREATE UNIQUE INDEX ON answers ("mediaId") WHERE "mediaId" IS NOT NULL;
+  `);

@@ -1,0 +1,94 @@
+import type { CreateResponseResult, RetryResponseResult } from '@inkfield/core';
+import type { AppContext } from '../context';
+import { ApiError, createFieldError } from '../errors';
+import {
+  assertAcceptsSubmission,
+  findSubmission,
+} from '../policies/submissions';
+import { assertLinkIsOpen } from '../policies/templates';
+
+interface NewResponse {
+  id: string;
+  templateVersion: number;
+  startedAt: string;
+  tokenHash: string;
+}
+
+/** Selects the template: by `id` once its owner is authorized, or by `shareSlug` for anyone. */
+type TemplateSelector = { id: string } | { shareSlug: string };
+
+/** Creates a response. A repeat with the same token returns the response's current status. */
+export async function createResponse(
+  { database, clock }: AppContext,
+  selector: TemplateSelector,
+  { id, templateVersion, startedAt, tokenHash }: NewResponse,
+): Promise<CreateResponseResult> {
+  const isViaLink = 'shareSlug' in selector;
+  const [createdResponse] = await database.queryRows<CreateResponseResult>(
+    `INSERT INTO responses (id, "templateId", "templateVersion", "tokenHash", "isViaLink", "startedAt")
+     SELECT $id, id, $templateVersion, $tokenHash, $isViaLink, $startedAt FROM templates
+     WHERE ${isViaLink ? `"shareSlug" = $key AND status = 'published'` : 'id = $key'}
+       AND "deletedAt" IS NULL AND version >= $templateVersion
+     ON CONFLICT (id) DO NOTHING
+     RETURNING id, status`,
+    {
+      id,
+      templateVersion,
+      tokenHash,
+      isViaLink,
+      key: isViaLink ? selector.shareSlug : selector.id,
+      // A device clock that runs ahead must not start a response after its submission.
+      startedAt: new Date(
+        Math.min(Date.parse(startedAt), clock.now().getTime()),
+      ).toISOString(),
+    },
+  );
+  if (createdResponse) {
+    return createdResponse;
+  }
+
+  const storedResponse = await database.Response.findByPk(id, {
+    attributes: ['status', 'tokenHash'],
+  });
+  if (storedResponse?.tokenHash === tokenHash) {
+    return { id, status: storedResponse.status };
+  }
+  if (storedResponse) {
+    throw new ApiError(
+      'response_conflict',
+      'Another response already has this ID.',
+    );
+  }
+  if (isViaLink) {
+    assertLinkIsOpen(await database.Template.findOne({ where: selector }));
+  }
+  throw createFieldError(
+    'templateVersion',
+    `This form has no version ${templateVersion}.`,
+  );
+}
+
+/** Moves an unsubmitted response to `submitting`, and reports where each of its uploads stopped. */
+export async function retryResponse(
+  context: AppContext,
+  responseId: string,
+  tokenHash: string,
+): Promise<RetryResponseResult> {
+  const { database } = context;
+  const submission = await findSubmission(context, responseId, tokenHash);
+  const { id } = submission;
+  const status = submission.status === 'submitted' ? 'submitted' : 'submitting';
+  if (status === 'submitting') {
+    assertAcceptsSubmission(submission);
+    await database.Response.update(
+      { status },
+      { where: { id, status: ['draft', 'failed'] } },
+    );
+  }
+  const media = await database.Media.findAll({
+    attributes: ['id', 'uploadState', 'receivedBytes'],
+    where: { ownerResponseId: id },
+    raw: true,
+  });
+  return { id, status, media };
+}

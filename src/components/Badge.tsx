@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { defineStyles, RADII, SPACING } from '../theme';
+import AppText from './AppText';
+
+/** A count on the corner of its parent, whose accessible name must include it. */
+export default function Badge({ count }: { count: number }) {
+  const styles = useStyles();
+  return count > 0 ? (
+    <View aria-hidden style={styles.badge}>
+      <AppText variant="caption" color="onError" isCentered>
+        {count > 99 ? '99+' : count}
+      </AppText>
+    </View>
+  ) : null;
+}
+
+const useStyles = defineStyles(palette => ({
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: SPACING.xs,
+    minWidth: 18,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.chip,
+    backgroundColor: palette.error,
+  },
+}));

@@ -1,0 +1,5 @@
+import type { Receipt } from '@inkfield/core';
+
+export interface Billing {
+  restore(): Promise<Receipt | null>;
+}

@@ -1,0 +1,3 @@
+import type { Capture } from '../capture';
+
+export const capture: Capture = {};

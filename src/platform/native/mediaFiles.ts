@@ -1,0 +1,3 @@
+import type { MediaFiles } from '../mediaFiles';
+
+export const mediaFiles = {} as MediaFiles;

@@ -1,0 +1,15 @@
+export interface RemoteFile {
+  /** An absolute URL that needs no request header. */
+  url: string;
+  fileName: string;
+  mimeType: string;
+}
+
+export interface Sharing {
+  /** False in a browser without the Web Share API. */
+  hasShareSheet: boolean;
+  copyText(text: string): Promise<void>;
+  shareLink(link: { url: string; title: string }): Promise<void>;
+  /** Streams `file` to disk: a download in a browser, then the share sheet on a phone. */
+  exportFile(file: RemoteFile): Promise<void>;
+}

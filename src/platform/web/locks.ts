@@ -1,0 +1,3 @@
+import type { Locks } from '../locks';
+
+export const locks: Locks = {};

@@ -1,0 +1,2 @@
+/** Sends each receipt that the device still holds to the server. */
+export function useReceiptDelivery(): void {}

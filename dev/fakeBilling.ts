@@ -1,0 +1,5 @@
+import type { Billing } from '../src/platform/billing';
+
+export function createFakeBilling(): Billing {
+  return { restore: () => Promise.resolve(null) };
+}

@@ -1,0 +1,4 @@
+import { mountApp } from '../web/mountApp';
+import { createFakeBilling } from './fakeBilling';
+
+mountApp(createFakeBilling());

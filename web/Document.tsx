@@ -1,0 +1,59 @@
+import type { EntryAssets, WebPage } from '@inkfield/core';
+import { StyleSheet } from 'react-native-web';
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../src/theme';
+import globalCss from './global.css?inline';
+import { ROOT_ELEMENT_ID } from './pageElements';
+
+function createVariableRule(palette: Palette): string {
+  const declarations = Object.entries(palette).map(
+    ([role, color]) => `--${role}:${color}`,
+  );
+  return `:root{${declarations.join(';')}}`;
+}
+
+const PAGE_CSS = `${createVariableRule(LIGHT_PALETTE)}@media screen and (prefers-color-scheme:dark){${createVariableRule(DARK_PALETTE)}}${globalCss}`;
+
+interface DocumentProps {
+  pageName: WebPage['name'];
+  title: string;
+  assets?: EntryAssets;
+  /** Markup that React rendered, so its text is already escaped. */
+  contentHtml: string;
+}
+
+export default function Document({
+  pageName,
+  title,
+  assets,
+  contentHtml,
+}: DocumentProps) {
+  const sheet = StyleSheet.getSheet();
+  return (
+    <html lang="en" data-page={pageName}>
+      <head>
+        <meta charSet="utf-8" />
+        <meta
+          name="viewport"
+          content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
+        />
+        <title>{title}</title>
+        <link rel="icon" href="/icon.svg" />
+        {assets?.scriptUrls.map(url => (
+          <script key={url} type="module" src={url} />
+        ))}
+        {assets?.preloadUrls.map(url => (
+          <link key={url} rel="modulepreload" href={url} />
+        ))}
+        <style>{PAGE_CSS}</style>
+        <style id={sheet.id}>{sheet.textContent}</style>
+      </head>
+      <body>
+        {assets && <noscript>This page needs JavaScript.</noscript>}
+        <div
+          id={ROOT_ELEMENT_ID}
+          dangerouslySetInnerHTML={{ __html: contentHtml }}
+        />
+      </body>
+    </html>
+  );
+}

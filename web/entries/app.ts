@@ -1,0 +1,4 @@
+import { billing } from '../../src/platform/web/billing';
+import { mountApp } from '../mountApp';
+
+mountApp(billing);

@@ -1,0 +1,12 @@
+import { createRoot } from 'react-dom/client';
+import App from '../App';
+import type { Billing } from '../src/platform/billing';
+import { fillServices } from '../src/platform/web/fillServices';
+import { sharing } from '../src/platform/web/sharing';
+import { getRootElement } from './pageElements';
+
+export function mountApp(billing: Billing): void {
+  createRoot(getRootElement()).render(
+    <App services={{ ...fillServices, sharing, billing }} />,
+  );
+}

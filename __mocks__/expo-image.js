@@ -1,0 +1,1 @@
+module.exports = { Image: require('react-native').Image };

@@ -1,0 +1,4 @@
+module.exports = {
+  uuid: { v4: require('node:crypto').randomUUID },
+  requireNativeModule: jest.fn(),
+};

@@ -1,0 +1,3 @@
+module.exports = {
+  open: jest.fn(async () => ({ success: true, message: '' })),
+};

@@ -44,3 +44,6 @@ export interface MediaFiles {
   /** Resolves for every HTTP status; rejects on a network failure or a stalled transfer. */
   uploadChunk(upload: ChunkUpload): Promise<HttpReply>;
 }
+
+/** An upload fails after this long without progress or a reply. */
+export const UPLOAD_STALL_TIMEOUT_MS = 60_000;

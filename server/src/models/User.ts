@@ -1,4 +1,4 @@
-import type { Plan } from '@inkfield/core';
+import type { Plan, StoreName } from '@inkfield/core';
 import {
   DataTypes,
   type CreationOptional,
@@ -20,7 +20,9 @@ export interface UserRow extends Model<
   passwordHash: string | null;
   emailVerifiedAt: Date | null;
   plan: CreationOptional<Plan>;
+  /** Null on the free plan, and for Premium that an operator granted. */
   planRenewsAt: Date | null;
+  renewingStoreName: StoreName | null;
   /** Changes with each upload, so the logo's URL is immutable. */
   logoId: string | null;
   createdAt: Date;
@@ -35,6 +37,7 @@ export function defineUser(sequelize: Sequelize): ModelStatic<UserRow> {
     emailVerifiedAt: DataTypes.DATE,
     plan: { type: DataTypes.TEXT, defaultValue: 'free' },
     planRenewsAt: DataTypes.DATE,
+    renewingStoreName: DataTypes.TEXT,
     logoId: DataTypes.UUID,
     createdAt: DataTypes.DATE,
   });

@@ -33,7 +33,7 @@ export function serializeUser(context: AppContext, user: UserRow): User {
     createdAt: user.createdAt.toISOString(),
     isEmailVerified: user.emailVerifiedAt !== null,
     hasPassword: user.passwordHash !== null,
-    renewingStoreName: null,
+    renewingStoreName: user.renewingStoreName,
   };
 }
 

@@ -24,3 +24,6 @@ export type * from './types/webPage';
 export { OTHER_LABEL } from './questions/choice';
 export { describeRange } from './questions/number';
 export { DEFAULT_RATING_MAX } from './questions/rating';
+export * from './dateRange';
+export * from './analyticsReport';
+export * from './types/record';

@@ -32,6 +32,8 @@ export interface ResponseRow extends Model<
   searchText: string | null;
   secureToken: string | null;
   secureLinkRevoked: boolean;
+  /** The zone in which the record page shows times; it runs no script to find the viewer's. */
+  secureLinkTimeZone: string | null;
   /** Set at submit if the template has `notifyOnResponse`. */
   isNotificationPending: boolean;
 }
@@ -53,6 +55,7 @@ export function defineResponse(sequelize: Sequelize): ModelStatic<ResponseRow> {
     searchText: DataTypes.TEXT,
     secureToken: DataTypes.TEXT,
     secureLinkRevoked: DataTypes.BOOLEAN,
+    secureLinkTimeZone: DataTypes.TEXT,
     isNotificationPending: DataTypes.BOOLEAN,
   });
 }

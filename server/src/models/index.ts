@@ -6,6 +6,8 @@ import { defineMedia, type MediaRow } from './Media';
 import { defineQuestion, type QuestionRow } from './Question';
 import { defineResponse, type ResponseRow } from './Response';
 import { defineSecret, type SecretRow } from './Secret';
+import { defineSubscription, type SubscriptionRow } from './Subscription';
+import { defineSupportTicket, type SupportTicketRow } from './SupportTicket';
 import { defineTemplate, type TemplateRow } from './Template';
 import {
   defineTemplateVersion,
@@ -24,6 +26,8 @@ export interface Models {
   Response: ModelStatic<ResponseRow>;
   Media: ModelStatic<MediaRow>;
   Answer: ModelStatic<AnswerRow>;
+  Subscription: ModelStatic<SubscriptionRow>;
+  SupportTicket: ModelStatic<SupportTicketRow>;
 }
 
 export function defineModels(sequelize: Sequelize): Models {
@@ -38,5 +42,7 @@ export function defineModels(sequelize: Sequelize): Models {
     Response: defineResponse(sequelize),
     Media: defineMedia(sequelize),
     Answer: defineAnswer(sequelize),
+    Subscription: defineSubscription(sequelize),
+    SupportTicket: defineSupportTicket(sequelize),
   };
 }

@@ -1,4 +1,8 @@
-import type { PremiumFeature, TemplateKind } from '@inkfield/core';
+import type {
+  AnalyticsFilter,
+  PremiumFeature,
+  TemplateKind,
+} from '@inkfield/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -17,6 +21,8 @@ export type StackRoutes = {
     templateId?: string;
     kind?: TemplateKind;
     starterId?: string;
+    /** Names the device's copy of a template that has never been saved. */
+    workingCopyId?: string;
   };
   TemplateDetail: { templateId: string };
   Share: { templateId: string };
@@ -29,7 +35,7 @@ export type StackRoutes = {
   /** `responseId` is the selected row of the wide layout. */
   Responses: { templateId: string; responseId?: string };
   ResponseDetail: { responseId: string };
-  Analytics: { templateId: string };
+  Analytics: { templateId: string } & Omit<AnalyticsFilter, 'timeZone'>;
   Settings: undefined;
   Account: undefined;
   Checkout: { feature?: PremiumFeature } | undefined;

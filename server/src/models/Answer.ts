@@ -20,6 +20,8 @@ export interface AnswerRow extends Model<
   choiceValues: string[] | null;
   dateValue: string | null;
   mediaId: string | null;
+  /** A copy of the response's time, so that analytics needs no join. */
+  submittedAt: Date;
 }
 
 export function defineAnswer(sequelize: Sequelize): ModelStatic<AnswerRow> {
@@ -33,5 +35,6 @@ export function defineAnswer(sequelize: Sequelize): ModelStatic<AnswerRow> {
     choiceValues: DataTypes.ARRAY(DataTypes.TEXT),
     dateValue: DataTypes.DATEONLY,
     mediaId: DataTypes.UUID,
+    submittedAt: DataTypes.DATE,
   });
 }

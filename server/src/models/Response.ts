@@ -30,6 +30,8 @@ export interface ResponseRow extends Model<
   answersHash: string | null;
   /** The respondent's name and text answers, folded by `foldSearchText`. */
   searchText: string | null;
+  /** Indexes, in the response's version, of the questions that a condition hid. */
+  hiddenQuestionIndexes: number[] | null;
   secureToken: string | null;
   secureLinkRevoked: boolean;
   /** The zone in which the record page shows times; it runs no script to find the viewer's. */
@@ -53,6 +55,7 @@ export function defineResponse(sequelize: Sequelize): ModelStatic<ResponseRow> {
     clientSubmittedAt: DataTypes.DATE,
     answersHash: DataTypes.TEXT,
     searchText: DataTypes.TEXT,
+    hiddenQuestionIndexes: DataTypes.ARRAY(DataTypes.INTEGER),
     secureToken: DataTypes.TEXT,
     secureLinkRevoked: DataTypes.BOOLEAN,
     secureLinkTimeZone: DataTypes.TEXT,

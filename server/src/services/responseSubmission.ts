@@ -4,6 +4,7 @@ import {
   type SubmitResponseBody,
   type SubmitResponseResult,
 } from '@inkfield/core';
+import { listHiddenQuestionIndexes } from '../analytics/hiddenQuestions';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
 import type { UserRow } from '../models/User';
@@ -26,14 +27,15 @@ const SUBMIT_SQL = `
       status = 'submitted', "submittedAt" = $submittedAt, "clientSubmittedAt" = $clientSubmittedAt,
       "respondentUserId" = $respondentUserId, "respondentName" = $respondentName,
       "answersHash" = $answersHash, "searchText" = $searchText,
+      "hiddenQuestionIndexes" = $hiddenQuestionIndexes,
       "isNotificationPending" = $isNotificationPending
     WHERE id = $id AND status <> 'submitted'
-    RETURNING id
+    RETURNING id, "submittedAt"
   ), inserted AS (
     INSERT INTO answers ("responseId", "order", "questionId", "textValue", "numberValue",
-                         "choiceValues", "dateValue", "mediaId")
+                         "choiceValues", "dateValue", "mediaId", "submittedAt")
     SELECT submitted.id, a.ordinality - 1, a."questionId", a."textValue", a."numberValue",
-           a."choiceValues", a."dateValue", a."mediaId"
+           a."choiceValues", a."dateValue", a."mediaId", submitted."submittedAt"
     FROM submitted, json_populate_recordset(NULL::answers, $answers) WITH ORDINALITY a
   )
   SELECT id FROM submitted`;
@@ -44,7 +46,7 @@ interface SubmitRequest extends SubmitResponseBody {
   user: UserRow | null;
 }
 
-function createSearchText(
+export function createSearchText(
   respondentName: string | null,
   answers: readonly Answer[],
 ): string {
@@ -107,6 +109,7 @@ export async function submitResponse(
     answers: answersJson,
     answersHash,
     searchText: createSearchText(respondentName, answers),
+    hiddenQuestionIndexes: listHiddenQuestionIndexes(questions, answers),
     isNotificationPending: submission.notifyOnResponse,
   });
   return submittedRow

@@ -13,6 +13,7 @@ export interface TouchableProps extends Omit<
 > {
   /** Renders a link on the web; spread the result of `useLinkProps` to set it. */
   href?: string;
+  hrefAttrs?: { download?: string };
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

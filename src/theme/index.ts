@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './colors';
 
@@ -12,8 +13,12 @@ const CSS_PALETTE: Palette = {
   ),
 };
 
+/** Overrides the device's theme for a subtree on a phone. */
+export const ForcedPaletteContext = createContext<Palette | null>(null);
+
 function useDevicePalette(): Palette {
-  return useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  const isDark = useColorScheme() === 'dark';
+  return use(ForcedPaletteContext) ?? (isDark ? DARK_PALETTE : LIGHT_PALETTE);
 }
 
 export const usePalette: () => Palette =

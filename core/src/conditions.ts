@@ -11,7 +11,7 @@ export type ConditionValueKind = 'option' | 'number' | 'date' | 'text';
 
 /** Returns what a condition on the answer of `source` compares with. */
 export function getConditionValueKind(
-  source: QuestionInput,
+  source: Pick<QuestionInput, 'type'>,
 ): ConditionValueKind {
   switch (QUESTION_RULES[source.type].valueFields[0]) {
     case 'choiceValues':
@@ -61,7 +61,7 @@ export function validateCondition(
 
 export function describeOperator(
   operator: ConditionOperator,
-  source: QuestionInput,
+  source: Pick<QuestionInput, 'type'>,
 ): string {
   const valueKind = getConditionValueKind(source);
   const isList =

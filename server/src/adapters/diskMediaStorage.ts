@@ -1,28 +1,112 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  copyFile,
+  mkdir,
+  open,
+  opendir,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import type { MediaStorage } from './mediaStorage';
+import { createUnavailableError } from '../errors';
+import { ignoreErrorCodes } from '../utils/systemErrors';
+import {
+  ObjectNotFoundError,
+  type MediaStorage,
+  type StoredObject,
+} from './mediaStorage';
+
+function throwUnavailableError(error: unknown): never {
+  throw createUnavailableError(error);
+}
+
+async function syncPath(entryPath: string, flags: 'r' | 'r+'): Promise<void> {
+  const handle = await open(entryPath, flags);
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
 
 export function createDiskMediaStorage(rootDirectory: string): MediaStorage {
   const resolveKey = (key: string): string => path.join(rootDirectory, key);
-  return {
-    async putFile(key, filePath) {
-      const temporaryPath = resolveKey(`${key}.${randomUUID()}.tmp`);
-      await mkdir(path.dirname(temporaryPath), { recursive: true });
-      await pipeline(
-        createReadStream(filePath),
-        createWriteStream(temporaryPath, { flush: true }),
-      );
+
+  /** A new entry survives a power failure only once its directory is synced, and so on up to the root. */
+  async function syncParentDirectories(key: string): Promise<void> {
+    await Promise.all(
+      key.split('/').map((_, index, segments) =>
+        // Windows and some network file systems cannot sync a directory.
+        ignoreErrorCodes(
+          ['EPERM', 'EINVAL'],
+          syncPath(resolveKey(segments.slice(0, index).join('/')), 'r'),
+        ),
+      ),
+    );
+  }
+
+  async function writeObject(key: string, filePath: string): Promise<void> {
+    const temporaryPath = resolveKey(`${key}.${randomUUID()}.tmp`);
+    await mkdir(path.dirname(temporaryPath), { recursive: true });
+    try {
+      await copyFile(filePath, temporaryPath, constants.COPYFILE_FICLONE);
+      await syncPath(temporaryPath, 'r+');
       await rename(temporaryPath, resolveKey(key));
+    } catch (error) {
+      await rm(temporaryPath, { force: true });
+      throw error;
+    }
+    await syncParentDirectories(key);
+  }
+
+  async function* listDirectory(prefix: string): AsyncIterable<StoredObject> {
+    // Entries can be deleted during the listing, and a volume's `lost+found` is unreadable.
+    const directory = await ignoreErrorCodes(
+      ['ENOENT', 'EACCES'],
+      opendir(resolveKey(prefix)),
+    ).catch(throwUnavailableError);
+    for await (const entry of directory ?? []) {
+      const key = path.posix.join(prefix, entry.name);
+      if (entry.isDirectory()) {
+        yield* listDirectory(key);
+        continue;
+      }
+      const stats = await ignoreErrorCodes(['ENOENT'], stat(resolveKey(key)));
+      if (stats) {
+        yield { key, modifiedAt: stats.mtime };
+      }
+    }
+  }
+
+  return {
+    putFile: (key, filePath) =>
+      writeObject(key, filePath).catch(throwUnavailableError),
+    async readObject(key, range) {
+      const handle = await ignoreErrorCodes(
+        ['ENOENT'],
+        open(resolveKey(key)),
+      ).catch(throwUnavailableError);
+      if (!handle) {
+        throw new ObjectNotFoundError(key);
+      }
+      return handle.createReadStream(range);
     },
-    readObject: async (key, range) =>
-      (await open(resolveKey(key))).createReadStream(range),
+    listObjects: () => listDirectory(''),
+    async deleteObjects(keys) {
+      for (const key of keys) {
+        await rm(resolveKey(key), { force: true }).catch(throwUnavailableError);
+      }
+    },
     deletePrefix: prefix =>
-      rm(resolveKey(prefix), { recursive: true, force: true }),
-    async assertAvailable() {
-      await mkdir(rootDirectory, { recursive: true });
-    },
+      rm(resolveKey(prefix), { recursive: true, force: true }).catch(
+        throwUnavailableError,
+      ),
+    assertAvailable: () =>
+      mkdir(rootDirectory, { recursive: true })
+        .then(() => access(rootDirectory, constants.W_OK))
+        .catch(throwUnavailableError),
   };
 }

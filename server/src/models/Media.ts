@@ -15,12 +15,19 @@ export interface MediaRow extends Model<
   InferCreationAttributes<MediaRow>
 > {
   id: CreationOptional<string>;
+  /** The account whose quota the item counts against. */
+  ownerId: string;
   ownerResponseId: string;
   questionId: string;
   kind: MediaKind;
   publicId: string;
   uploadState: UploadState;
+  /** The size of the file as the client sends it. */
+  totalBytes: number;
   receivedBytes: number;
+  /** The stored chunks in file order; empty once the item is uploaded. */
+  chunkKeys: string[];
+  /** The stored size: of the processed file, or of the chunks until then. */
   bytes: number;
   mimeType: string;
   width: number | null;
@@ -28,18 +35,22 @@ export interface MediaRow extends Model<
   durationSec: number | null;
   fileKey: string | null;
   thumbnailKey: string | null;
+  thumbnailBytes: number | null;
   updatedAt: Date;
 }
 
 export function defineMedia(sequelize: Sequelize): ModelStatic<MediaRow> {
   return sequelize.define<MediaRow>('media', {
     id: createIdColumn(),
+    ownerId: DataTypes.UUID,
     ownerResponseId: DataTypes.UUID,
     questionId: DataTypes.UUID,
     kind: DataTypes.TEXT,
     publicId: DataTypes.TEXT,
     uploadState: DataTypes.TEXT,
+    totalBytes: DataTypes.INTEGER,
     receivedBytes: DataTypes.INTEGER,
+    chunkKeys: DataTypes.ARRAY(DataTypes.TEXT),
     bytes: DataTypes.INTEGER,
     mimeType: DataTypes.TEXT,
     width: DataTypes.INTEGER,
@@ -47,6 +58,7 @@ export function defineMedia(sequelize: Sequelize): ModelStatic<MediaRow> {
     durationSec: DataTypes.DOUBLE,
     fileKey: DataTypes.TEXT,
     thumbnailKey: DataTypes.TEXT,
+    thumbnailBytes: DataTypes.INTEGER,
     updatedAt: DataTypes.DATE,
   });
 }

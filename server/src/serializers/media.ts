@@ -4,7 +4,8 @@ import type { AppContext } from '../context';
 import type { MediaRow } from '../models/Media';
 import { createSignedUrl } from '../services/signedUrls';
 
-export type MediaVariant = 'file' | 'thumbnail';
+export const MEDIA_VARIANTS = ['file', 'thumbnail'] as const;
+export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
 export type MediaUrlFactory = (
   mediaId: string,

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { pool } from 'workerpool';
 import { createUnavailableError } from '../errors';
 import type { WorkerTasks } from './tasks';
@@ -22,7 +23,7 @@ export function createWorkerPool(workerCount: number): WorkerPool {
     maxWorkers: workerCount,
     maxQueueSize: MAX_QUEUED_TASK_COUNT,
     forkOpts: {
-      execArgv: ['--require', require.resolve('tsx/cjs')],
+      execArgv: ['--import', pathToFileURL(require.resolve('tsx')).href],
       serialization: 'advanced',
     },
   });

@@ -1,0 +1,109 @@
+import {
+  EncodedAudioPacketSource,
+  EncodedPacketSink,
+  EncodedVideoPacketSource,
+  type EncodedPacket,
+  type InputAudioTrack,
+  type InputTrack,
+  type InputVideoTrack,
+  type Output,
+} from 'mediabunny';
+
+/** Bounds the index that is reserved for a track: about twice 120 s at 960 frames a second. */
+const MAX_PACKET_COUNT = 250_000;
+
+/** A position in an input track, and the output track that its packets go to. */
+export interface TrackCursor {
+  sink: EncodedPacketSink;
+  packet: EncodedPacket | null;
+  remainingPacketCount: number;
+  writePacket(packet: EncodedPacket): Promise<void>;
+}
+
+async function openTrack(
+  track: InputTrack,
+): Promise<Omit<TrackCursor, 'writePacket'>> {
+  const { packetCount } = await track.computePacketStats(MAX_PACKET_COUNT);
+  if (packetCount === 0 || packetCount >= MAX_PACKET_COUNT) {
+    throw new Error(`Unsupported track: packetCount=${packetCount}`);
+  }
+  const sink = new EncodedPacketSink(track);
+  let packet = await sink.getFirstPacket();
+  let remainingPacketCount = packetCount;
+  // A clip cut without re-encoding can start with frames that no player can decode.
+  for (; packet?.type === 'delta'; remainingPacketCount--) {
+    packet = await sink.getNextPacket(packet);
+  }
+  if (!packet) {
+    throw new Error('The track has no key packet');
+  }
+  return { sink, packet, remainingPacketCount };
+}
+
+export async function addVideoTrack(
+  output: Output,
+  track: InputVideoTrack,
+): Promise<TrackCursor> {
+  const codec = await track.getCodec();
+  const decoderConfig = await track.getDecoderConfig();
+  if (!codec || !decoderConfig) {
+    throw new Error('The video codec is unsupported');
+  }
+  const cursor = await openTrack(track);
+  const source = new EncodedVideoPacketSource(codec);
+  output.addVideoTrack(source, {
+    rotation: await track.getRotation(),
+    flip: await track.getFlip(),
+    maximumPacketCount: cursor.remainingPacketCount,
+  });
+  return {
+    ...cursor,
+    writePacket: packet => source.add(packet, { decoderConfig }),
+  };
+}
+
+export async function addAudioTrack(
+  output: Output,
+  track: InputAudioTrack,
+): Promise<TrackCursor> {
+  const codec = await track.getCodec();
+  const decoderConfig = await track.getDecoderConfig();
+  if (!codec || !decoderConfig) {
+    throw new Error('The audio codec is unsupported');
+  }
+  const cursor = await openTrack(track);
+  const source = new EncodedAudioPacketSource(codec);
+  output.addAudioTrack(source, {
+    maximumPacketCount: cursor.remainingPacketCount,
+  });
+  return {
+    ...cursor,
+    writePacket: packet => source.add(packet, { decoderConfig }),
+  };
+}
+
+/** Copies all packets in timestamp order, so that the muxer never buffers a whole track. */
+export async function copyPackets(
+  cursors: readonly TrackCursor[],
+  startTimeSec: number,
+): Promise<void> {
+  const getTimestamp = ({ packet }: TrackCursor): number =>
+    packet?.timestamp ?? Infinity;
+  for (;;) {
+    const cursor = cursors.reduce((earliest, other) =>
+      getTimestamp(other) < getTimestamp(earliest) ? other : earliest,
+    );
+    const { packet } = cursor;
+    if (!packet) {
+      break;
+    }
+    await cursor.writePacket(
+      packet.clone({ timestamp: packet.timestamp - startTimeSec }),
+    );
+    cursor.packet = await cursor.sink.getNextPacket(packet);
+    cursor.remainingPacketCount--;
+  }
+  if (cursors.some(cursor => cursor.remainingPacketCount > 0)) {
+    throw new Error('The file ends before its last indexed packet');
+  }
+}

@@ -1,4 +1,5 @@
 import { DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { getFileExtension } from '../../media/fileExtension';
 import type { LocalMedia } from '../mediaFiles';
 
 export const MEDIA_DIRECTORY = `${DocumentDirectoryPath}/media`;
@@ -8,9 +9,7 @@ export function getMediaPath({
   id,
   mimeType,
 }: Pick<LocalMedia, 'id' | 'mimeType'>): string {
-  const extension =
-    mimeType === 'video/quicktime' ? 'mov' : mimeType.split('/')[1];
-  return `${MEDIA_DIRECTORY}/${id}.${extension}`;
+  return `${MEDIA_DIRECTORY}/${id}.${getFileExtension(mimeType)}`;
 }
 
 export function getPosterPath({ id }: Pick<LocalMedia, 'id'>): string {
@@ -19,4 +18,9 @@ export function getPosterPath({ id }: Pick<LocalMedia, 'id'>): string {
 
 export function convertPathToUri(path: string): string {
   return `file://${encodeURI(path)}`;
+}
+
+/** react-native-fs strips the scheme itself, but does not decode a name such as `My%20clip.mov`. */
+export function convertUriToPath(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
 }

@@ -7,19 +7,11 @@ import {
 import {
   deleteMediaBlobs,
   readMediaBlobs,
-  type MediaBlobs,
+  requireMediaBlobs,
 } from './mediaStore';
 
 /** Without progress events the timeout covers a whole chunk. Browsers end a sync event after 3 minutes. */
 const SERVICE_WORKER_TIMEOUT_MS = 170_000;
-
-async function requireMediaBlobs(id: string): Promise<MediaBlobs> {
-  const blobs = await readMediaBlobs(id);
-  if (!blobs) {
-    throw new Error(`Media ${id} is not in IndexedDB`);
-  }
-  return blobs;
-}
 
 async function uploadChunk({
   url,

@@ -19,3 +19,11 @@ export function readMediaBlobs(id: string): Promise<MediaBlobs | undefined> {
 export function deleteMediaBlobs(id: string): Promise<void> {
   return del(id, store);
 }
+
+export async function requireMediaBlobs(id: string): Promise<MediaBlobs> {
+  const blobs = await readMediaBlobs(id);
+  if (!blobs) {
+    throw new Error(`Media ${id} is not in IndexedDB`);
+  }
+  return blobs;
+}

@@ -1,4 +1,5 @@
 import type { Billing } from './billing';
+import type { BrowserTab } from './browserTab';
 import type { Capture } from './capture';
 import type { Connectivity } from './connectivity';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -19,6 +20,8 @@ export interface FillServices {
   capture: Capture;
   connectivity: Connectivity;
   locks: Locks;
+  /** Absent on a phone. */
+  browserTab?: BrowserTab;
 }
 
 /** Built by an entry point and passed to `<App services={...} />`. */

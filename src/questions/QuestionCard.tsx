@@ -1,4 +1,3 @@
-import type { Question } from '@inkfield/core';
 import { useId } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/AppText';
@@ -6,21 +5,17 @@ import Card from '../components/Card';
 import FieldError from '../components/FieldError';
 import { defineStyles, SIZES, SPACING } from '../theme';
 import { QUESTION_VIEWS } from './registry';
-import type { DraftValue } from './types';
+import type { QuestionInputProps } from './types';
 
-interface QuestionCardProps {
-  question: Question;
-  values: readonly DraftValue[];
-  onChange: (values: DraftValue[]) => void;
+interface QuestionCardProps extends Omit<QuestionInputProps, 'accessibility'> {
   error?: string | null;
 }
 
 /** A question's label, help text, input and error; or a section's heading. */
 export default function QuestionCard({
   question,
-  values,
-  onChange,
   error,
+  ...inputProps
 }: QuestionCardProps) {
   const styles = useStyles();
   const id = useId();
@@ -30,8 +25,7 @@ export default function QuestionCard({
   const input = (
     <Input
       question={question}
-      values={values}
-      onChange={onChange}
+      {...inputProps}
       accessibility={{
         label: question.label,
         describedBy: [helpId, errorId].filter(Boolean).join(' ') || undefined,

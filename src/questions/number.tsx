@@ -9,11 +9,13 @@ function NumberInput({
   values,
   onChange,
   accessibility,
+  inputRef,
 }: QuestionInputProps) {
   const range = describeRange(question);
   return (
     <AppTextInput
       {...accessibility}
+      ref={inputRef}
       keyboardType={getNumberKeyboardType((question.minValue ?? -1) < 0)}
       autoComplete="off"
       autoCorrect={false}

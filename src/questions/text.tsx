@@ -8,10 +8,12 @@ function TextQuestionInput({
   values,
   onChange,
   accessibility,
+  inputRef,
 }: QuestionInputProps) {
   return (
     <AppTextInput
       {...accessibility}
+      ref={inputRef}
       multiline={question.type === 'longText'}
       autoComplete="off"
       value={values[0]?.textValue ?? ''}

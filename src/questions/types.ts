@@ -6,6 +6,7 @@ import type {
 } from '@inkfield/core';
 import type { ComponentType } from 'react';
 import type { AppIconName } from '../components/AppIcon';
+import type { AppTextInputProps } from '../components/AppTextInput';
 import type { InputAccessibility } from '../components/Field';
 import type { LocalMedia } from '../platform/mediaFiles';
 
@@ -21,6 +22,8 @@ export interface QuestionInputProps {
   values: readonly DraftValue[];
   onChange: (values: DraftValue[]) => void;
   accessibility: InputAccessibility;
+  /** Receives the text input of a type that has one, so that an invalid answer can be focused. */
+  inputRef?: AppTextInputProps['ref'];
 }
 
 export interface AnswerViewProps {

@@ -6,6 +6,7 @@ import {
 import { baseApi } from '../api/baseApi';
 import { revalidationMiddleware } from '../api/revalidationMiddleware';
 import { createTemplatePrefetchMiddleware } from '../api/templatePrefetch';
+import { editorSlice } from '../fill/editorSlice';
 import type { AppServices } from '../platform/types';
 import { queueSlice } from '../queue/queueSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
@@ -20,7 +21,7 @@ const resetApiOnSignOut: Middleware = store => next => action => {
 
 export function createAppStore(services: AppServices) {
   return configureStore({
-    reducer: combineSlices(baseApi, sessionSlice, queueSlice),
+    reducer: combineSlices(baseApi, sessionSlice, queueSlice, editorSlice),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

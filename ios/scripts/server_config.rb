@@ -32,7 +32,7 @@ module ServerConfig
     raise Pod::Informative, '.env.phone must set SERVER_URL and nothing else; see .env.phone.example.' unless server_url
 
     server_uri = URI(server_url)
-    unless server_uri.is_a?(URI::HTTP) && server_uri.host && ['', '/'].include?(server_uri.path)
+    unless server_uri.is_a?(URI::HTTP) && !server_uri.host.to_s.empty? && ['', '/'].include?(server_uri.path)
       raise Pod::Informative, "SERVER_URL must be an HTTP or HTTPS URL without a path; received \"#{server_url}\"."
     end
 

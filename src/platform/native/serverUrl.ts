@@ -15,6 +15,5 @@ export function readServerUrl(): string {
       `SERVER_URL must be an HTTP or HTTPS URL without a path; received "${serverUrl}"`,
     );
   }
-  // Expo's URL implementation keeps the case of the host, and links are matched by prefix.
-  return new URL(serverUrl.toLowerCase()).origin;
+  return new URL(serverUrl).origin;
 }

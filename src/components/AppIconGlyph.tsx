@@ -37,6 +37,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
+import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -119,6 +120,7 @@ const GLYPHS = {
   signature: Signature,
   singleChoice: CircleDot,
   stop: CircleStop,
+  subtract: Minus,
   success: CircleCheck,
   support: LifeBuoy,
   survey: ChartBar,

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useListTemplatesQuery } from '../api/templates';
 import OpenLinkDialog from '../auth/OpenLinkDialog';
+import WorkingCopyBanners from '../builder/WorkingCopyBanners';
 import Badge from '../components/Badge';
 import Button from '../components/Button';
 import IconButton from '../components/IconButton';
@@ -64,6 +65,7 @@ export default function HomeScreen({
       isTab
       isScrollable={false}
     >
+      <WorkingCopyBanners maxCount={2} style={styles.banner} />
       <QueryBoundary query={query}>
         {templates => (
           <TemplateList
@@ -90,6 +92,7 @@ export default function HomeScreen({
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
   headerButton: { marginHorizontal: SPACING.sm },
   floatingButton: {
     position: 'absolute',

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { LIMITS } from '../limits';
 import { countCharacters } from '../text';
+import { STORE_NAMES } from '../types/account';
 import { displayNameField, newPasswordField } from './account';
 import { createTextField, stringField } from './fields';
 
@@ -19,4 +20,10 @@ export const supportTicketSchema = object({
       `Describe the problem in at least ${LIMITS.minSupportMessageLength} characters.`,
       message => countCharacters(message) >= LIMITS.minSupportMessageLength,
     ),
+});
+
+export const receiptSchema = object({
+  storeName: stringField.oneOf(STORE_NAMES).required(),
+  // An App Store token holds three certificates, and is about 6,000 characters long.
+  purchaseToken: stringField.max(32_000).required(),
 });

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import { getEffectivePlan, isUuid, PREMIUM_MESSAGES } from '@inkfield/core';
+import { ObjectNotFoundError } from '../adapters/mediaStorage';
+import type { AppContext } from '../context';
+import { ApiError, createNotFoundError } from '../errors';
+import { convertLogo } from '../media/processing';
+import { getLogoKey } from '../media/storageKeys';
+import type { UserRow } from '../models/User';
+
+function hasBranding({ clock }: AppContext, owner: UserRow): boolean {
+  return getEffectivePlan(owner, clock.now()) === 'premium';
+}
+
+export function assertHasBranding(context: AppContext, owner: UserRow): void {
+  if (!hasBranding(context, owner)) {
+    throw new ApiError('premium_required', PREMIUM_MESSAGES.logo);
+  }
+}
+
+/** Returns the storage key of the PNG that PDFs show; null unless the plan is premium. */
+export function getBrandingLogoKey(
+  context: AppContext,
+  owner: UserRow,
+): string | null {
+  return owner.logoId && hasBranding(context, owner)
+    ? getLogoKey(owner.id, owner.logoId)
+    : null;
+}
+
+async function setLogoId(
+  { mediaStorage, logger }: AppContext,
+  owner: UserRow,
+  logoId: string | null,
+): Promise<UserRow> {
+  const previousLogoId = owner.logoId;
+  await owner.update({ logoId });
+  if (previousLogoId) {
+    // A file that stays behind is removed by the job for orphaned files.
+    await mediaStorage
+      .deleteObjects([getLogoKey(owner.id, previousLogoId)])
+      .catch((error: unknown) =>
+        logger.warn({ error }, 'Logo deletion failed'),
+      );
+  }
+  return owner;
+}
+
+export async function replaceLogo(
+  context: AppContext,
+  owner: UserRow,
+  imagePath: string,
+): Promise<UserRow> {
+  const logoId = randomUUID();
+  await context.mediaStorage.putFile(
+    getLogoKey(owner.id, logoId),
+    await convertLogo(context, imagePath),
+  );
+  return setLogoId(context, owner, logoId);
+}
+
+export function removeLogo(
+  context: AppContext,
+  owner: UserRow,
+): Promise<UserRow> {
+  return setLogoId(context, owner, null);
+}
+
+export async function readLogo(
+  { database, mediaStorage }: AppContext,
+  logoId: string,
+): Promise<Buffer> {
+  const owner =
+    isUuid(logoId) && (await database.User.findOne({ where: { logoId } }));
+  if (!owner) {
+    throw createNotFoundError('logo');
+  }
+  try {
+    return await buffer(
+      await mediaStorage.readObject(getLogoKey(owner.id, logoId)),
+    );
+  } catch (error) {
+    throw error instanceof ObjectNotFoundError
+      ? createNotFoundError('logo')
+      : error;
+  }
+}

@@ -1,0 +1,77 @@
+import type { Page } from '@inkfield/core';
+import { Op } from 'sequelize';
+import type { AppContext } from '../context';
+import { sendSupportMailJob } from '../jobs/supportJobs';
+import type { SupportTicketRow } from '../models/SupportTicket';
+import type { UserRow } from '../models/User';
+import { createPage, decodeCursor, type PageQuery } from '../utils/pagination';
+
+export async function createTicket(
+  { database, jobQueue, rateLimiter, clock }: AppContext,
+  { id: userId }: UserRow,
+  message: string,
+): Promise<SupportTicketRow> {
+  await rateLimiter.consume('supportTicketPerUser', userId);
+  return database.sequelize.transaction(async transaction => {
+    const ticket = await database.SupportTicket.create(
+      { userId, message, status: 'open', createdAt: clock.now() },
+      { transaction },
+    );
+    await jobQueue.enqueueJob(
+      sendSupportMailJob,
+      { kind: 'ticket', ticketId: ticket.id, userId },
+      transaction,
+    );
+    return ticket;
+  });
+}
+
+/** Returns the tickets of `user`, newest first. */
+export async function listTickets(
+  { database }: AppContext,
+  user: UserRow,
+  { cursor, limit }: PageQuery,
+): Promise<Page<SupportTicketRow>> {
+  const keyset = decodeCursor(cursor);
+  const tickets = await database.SupportTicket.findAll({
+    where: {
+      userId: user.id,
+      ...(keyset && {
+        [Op.or]: [
+          { createdAt: { [Op.lt]: keyset.time } },
+          { createdAt: keyset.time, id: { [Op.lt]: keyset.id } },
+        ],
+      }),
+    },
+    order: [
+      ['createdAt', 'DESC'],
+      ['id', 'DESC'],
+    ],
+    limit: limit + 1,
+  });
+  return createPage(tickets, limit, ({ createdAt, id }) => ({
+    time: createdAt,
+    id,
+  }));
+}
+
+/** Marks `ticket` answered. A non-empty `reply` is also shown in the app and mailed to the user. */
+export async function answerTicket(
+  { database, jobQueue }: Pick<AppContext, 'database' | 'jobQueue'>,
+  ticket: SupportTicketRow,
+  reply: string,
+): Promise<void> {
+  await database.sequelize.transaction(async transaction => {
+    await ticket.update(
+      { status: 'answered', reply: reply || ticket.reply },
+      { transaction },
+    );
+    if (reply) {
+      await jobQueue.enqueueJob(
+        sendSupportMailJob,
+        { kind: 'reply', ticketId: ticket.id, userId: ticket.userId },
+        transaction,
+      );
+    }
+  });
+}

@@ -7,6 +7,7 @@ import RenderErrorBoundary from '../components/RenderErrorBoundary';
 import { useAppServices } from '../platform/ServicesContext';
 import SignInScreen from '../screens/SignInScreen';
 import SignUpScreen from '../screens/SignUpScreen';
+import { useDisplayNameSync } from '../settings/useDisplayNameSync';
 import { useAppSelector } from '../store/hooks';
 import { usePalette } from '../theme';
 import HomeTabs from './HomeTabs';
@@ -49,6 +50,7 @@ export default function AppNavigator() {
   const { background } = usePalette();
   const linking = useMemo(() => createLinkingOptions(serverUrl), [serverUrl]);
   useReceiptDelivery();
+  useDisplayNameSync();
 
   if (!isRestored) {
     return <LoadingState />;

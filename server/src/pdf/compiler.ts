@@ -1,0 +1,100 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Size } from '@inkfield/core';
+import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
+import {
+  createDecoder,
+  readImageMetadata,
+} from '../workers/media/imageDecoding';
+
+const TEMPLATE_DIRECTORY = path.join(__dirname, 'templates');
+
+/** templates/text.typ names the same families. */
+const FONT_PACKAGES = [
+  'noto-sans',
+  'noto-sans-arabic',
+  'noto-sans-hebrew',
+  'noto-sans-devanagari',
+  'noto-sans-thai',
+  'noto-sans-sc',
+  'noto-sans-jp',
+  'noto-sans-kr',
+  'noto-emoji',
+];
+const FONT_WEIGHT_DIRECTORIES = ['400Regular', '600SemiBold'];
+
+/** About 250 dots per inch at the widest that a photo is printed. */
+const IMAGE_LONG_SIDE_PX = 1280;
+
+const compiler = NodeCompiler.create({
+  workspace: TEMPLATE_DIRECTORY,
+  fontArgs: [
+    {
+      fontPaths: FONT_PACKAGES.flatMap(name => {
+        const packageDirectory = path.dirname(
+          require.resolve(`@expo-google-fonts/${name}/package.json`),
+        );
+        return FONT_WEIGHT_DIRECTORIES.map(weight =>
+          path.join(packageDirectory, weight),
+        );
+      }),
+    },
+  ],
+});
+
+export interface CompileInput {
+  /** A file in `templates`, without its extension. */
+  templateName: string;
+  /** Passed as JSON, so that users' text is never read as markup. */
+  document: object;
+  /** JPEG and PNG files, by the name that the template uses. */
+  imagePaths: Record<string, string>;
+}
+
+async function readPrintImage(
+  imagePath: string,
+): Promise<{ data: Buffer; info: Size }> {
+  const content = await readFile(imagePath);
+  const size = await readImageMetadata(content);
+  if (Math.max(size.width, size.height) <= IMAGE_LONG_SIDE_PX) {
+    return { data: content, info: size };
+  }
+  // Chroma subsampling would blur the coloured strokes of a drawing.
+  return createDecoder(content)
+    .resize(IMAGE_LONG_SIDE_PX, IMAGE_LONG_SIDE_PX, { fit: 'inside' })
+    .jpeg({ force: false, chromaSubsampling: '4:4:4' })
+    .toBuffer({ resolveWithObject: true });
+}
+
+/** Blocks its process while it compiles, and must not run concurrently; call it through the worker pool. */
+export async function compilePdf({
+  templateName,
+  document,
+  imagePaths,
+}: CompileInput): Promise<Buffer> {
+  try {
+    const aspectRatios: Record<string, number> = {};
+    for (const [name, imagePath] of Object.entries(imagePaths)) {
+      const { data, info } = await readPrintImage(imagePath);
+      compiler.mapShadow(path.join(TEMPLATE_DIRECTORY, 'images', name), data);
+      aspectRatios[name] = info.width / info.height;
+    }
+    const compilation = compiler.compile({
+      mainFilePath: path.join(TEMPLATE_DIRECTORY, `${templateName}.typ`),
+      inputs: { document: JSON.stringify({ ...document, aspectRatios }) },
+    });
+    const { result } = compilation;
+    if (!result) {
+      const diagnostics = JSON.stringify(
+        compilation.takeError()?.shortDiagnostics,
+      );
+      throw new Error(
+        `Typst failed: templateName=${templateName} diagnostics=${diagnostics}`,
+      );
+    }
+    return compiler.pdf(result);
+  } finally {
+    compiler.resetShadow();
+    compiler.evictCache(0);
+  }
+}

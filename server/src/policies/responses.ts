@@ -2,6 +2,7 @@ import { isUuid } from '@inkfield/core';
 import type { Attributes, WhereOptions } from 'sequelize';
 import type { AppContext } from '../context';
 import { createNotFoundError } from '../errors';
+import type { MediaRow } from '../models/Media';
 import type { ResponseRow } from '../models/Response';
 import type { UserRow } from '../models/User';
 
@@ -67,4 +68,22 @@ export async function findSharedRecord(
     throw createNotFoundError('record');
   }
   return { response: match.response, owner };
+}
+
+/** Returns the media of one of the record's answers. A file that the responder removed before submitting is not found. */
+export async function findRecordMedia(
+  { database }: AppContext,
+  { response }: RecordAccess,
+  mediaId: string,
+): Promise<MediaRow> {
+  const media =
+    isUuid(mediaId) &&
+    (await database.Answer.count({
+      where: { responseId: response.id, mediaId },
+    })) > 0 &&
+    (await database.Media.findByPk(mediaId));
+  if (!media) {
+    throw createNotFoundError('file');
+  }
+  return media;
 }

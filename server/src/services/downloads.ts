@@ -8,7 +8,7 @@ import { createSignedUrl, hasValidSignature } from './signedUrls';
 /** File systems allow 255 bytes in a name, and Windows 260 characters in a path. */
 const MAX_NAME_PART_BYTES = 80;
 
-function sanitizeNamePart(text: string): string {
+export function sanitizeNamePart(text: string): string {
   const safeText = text
     .replace(/[^\p{L}\p{M}\p{N}(),'’&+_–-]+/gu, ' ')
     .trimStart();

@@ -1,0 +1,157 @@
+import { createReadStream } from 'node:fs';
+import { appendFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { ExportFormat, RemoteFile, ResponseFilter } from '@inkfield/core';
+import { ObjectNotFoundError } from '../adapters/mediaStorage';
+import type { AppContext } from '../context';
+import { withTemporaryDirectory } from '../media/temporaryFiles';
+import type { TemplateRow } from '../models/Template';
+import { createFileName } from '../services/downloads';
+import { getZonedCalendarDate } from '../utils/dateRange';
+import { listQuestionColumns, type QuestionColumn } from './columns';
+import { BYTE_ORDER_MARK, createCsvFormatter } from './csv';
+import { readResponseBatches } from './responseBatches';
+import { createTable, type MediaFile } from './table';
+import { generateZip, type ZipEntry } from './zip';
+
+const MIME_TYPES: Record<ExportFormat, string> = {
+  csv: 'text/csv',
+  zip: 'application/zip',
+};
+const CSV_ENTRY_NAME = 'responses.csv';
+const MISSING_LIST_ENTRY_NAME = 'missing-files.txt';
+
+interface ExportOptions extends ResponseFilter {
+  format: ExportFormat;
+  timeZone: string;
+  locale?: string;
+}
+
+export function describeExportFile(
+  { clock }: AppContext,
+  { title }: TemplateRow,
+  { format, timeZone }: ExportOptions,
+): Omit<RemoteFile, 'url'> {
+  return {
+    fileName: createFileName(
+      [title, 'Responses', getZonedCalendarDate(clock.now(), timeZone)],
+      format,
+    ),
+    mimeType: MIME_TYPES[format],
+  };
+}
+
+interface CsvChunk {
+  text: string;
+  /** The files that `text` names. */
+  files: MediaFile[];
+}
+
+async function* generateCsvChunks(
+  context: AppContext,
+  templateId: string,
+  columns: QuestionColumn[],
+  options: ExportOptions,
+): AsyncGenerator<CsvChunk> {
+  const { headers, createRow } = createTable(columns, options.timeZone);
+  const formatCsv = createCsvFormatter(options.locale);
+  yield { text: BYTE_ORDER_MARK + formatCsv([headers]), files: [] };
+  for await (const batch of readResponseBatches(
+    context,
+    templateId,
+    options,
+    columns.length,
+  )) {
+    const rows = batch.map(createRow);
+    yield {
+      text: formatCsv(rows.map(row => row.cells)),
+      files: rows.flatMap(row => row.files),
+    };
+  }
+}
+
+async function* generateCsvText(
+  chunks: AsyncIterable<CsvChunk>,
+): AsyncGenerator<string> {
+  for await (const { text } of chunks) {
+    yield text;
+  }
+}
+
+/** Opens `filePath` only once its content is requested, so an aborted export leaves nothing open. */
+async function* readSpooledFile(filePath: string): AsyncGenerator<Buffer> {
+  yield* createReadStream(filePath);
+}
+
+/** The CSV is spooled and added last, so that one pass over the responses gives both it and its files. */
+async function* generateZipEntries(
+  { mediaStorage }: AppContext,
+  chunks: AsyncIterable<CsvChunk>,
+  spoolDirectory: string,
+): AsyncGenerator<ZipEntry> {
+  const spooledNames = new Set<string>();
+  const spoolText = (name: string, text: string): Promise<void> => {
+    spooledNames.add(name);
+    return appendFile(path.join(spoolDirectory, name), text);
+  };
+
+  for await (const { text, files } of chunks) {
+    await spoolText(CSV_ENTRY_NAME, text);
+    for (const { archivePath, fileKey } of files) {
+      // A response can be deleted while a long export runs.
+      const content = await mediaStorage
+        .readObject(fileKey)
+        .catch((error: unknown) => {
+          if (!(error instanceof ObjectNotFoundError)) {
+            throw error;
+          }
+          return spoolText(MISSING_LIST_ENTRY_NAME, `${archivePath}\r\n`);
+        });
+      if (content) {
+        try {
+          yield { name: archivePath, content };
+        } finally {
+          content.destroy();
+        }
+      }
+    }
+  }
+  for (const name of spooledNames) {
+    yield { name, content: readSpooledFile(path.join(spoolDirectory, name)) };
+  }
+}
+
+/** Streams the responses that match `options` to `destination`, and stops if it closes. */
+export async function writeExport(
+  context: AppContext,
+  template: TemplateRow,
+  options: ExportOptions,
+  destination: Writable,
+): Promise<void> {
+  const columns = await listQuestionColumns(context, template);
+  const chunks = generateCsvChunks(context, template.id, columns, options);
+  const writeContent = (
+    content: AsyncIterable<string | Buffer>,
+  ): Promise<void> =>
+    pipeline(content, destination).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+        throw error;
+      }
+    });
+
+  if (options.format === 'csv') {
+    await writeContent(generateCsvText(chunks));
+    return;
+  }
+  await withTemporaryDirectory(directory =>
+    writeContent(
+      generateZip(
+        generateZipEntries(context, chunks, directory),
+        getZonedCalendarDate(context.clock.now(), options.timeZone),
+        path.join(directory, 'central-directory'),
+      ),
+    ),
+  );
+}

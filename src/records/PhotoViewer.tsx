@@ -1,11 +1,13 @@
 import type { RecordAnswer, RecordEntry } from '@inkfield/core';
 import { useEffect } from 'react';
-import { Modal, Platform, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import IconButton from '../components/IconButton';
-import { defineStyles, SPACING } from '../theme';
-import ZoomableImage from './ZoomableImage';
+import { createLazyComponent } from '../media/createLazyComponent';
+import EditorModal from '../media/EditorModal';
+import { DARK_PALETTE, SPACING } from '../theme';
+
+const ZoomableImage = createLazyComponent(() => import('./ZoomableImage'));
 
 const INDEX_STEP_BY_KEY: Record<string, number | undefined> = {
   ArrowLeft: -1,
@@ -42,7 +44,6 @@ export default function PhotoViewer({
   onSelect,
   onClose,
 }: PhotoViewerProps) {
-  const styles = useStyles();
   const images = entries.flatMap(({ question, answers }) =>
     answers.flatMap(answer =>
       answer.media?.mimeType.startsWith('image/')
@@ -65,60 +66,60 @@ export default function PhotoViewer({
   }
   const { label, answer, media } = image;
   return (
-    <Modal
-      aria-label="Photo viewer"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+    <EditorModal
+      title="Photo viewer"
+      isDark
+      hasUnsavedWork={false}
+      backdropColor={DARK_PALETTE.background}
+      onClose={onClose}
     >
-      <SafeAreaProvider>
-        <SafeAreaView style={styles.viewer}>
+      <View style={styles.viewer}>
+        <View style={styles.bar}>
+          <AppText
+            variant="section"
+            headingLevel={2}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {label}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ZoomableImage
+          key={media.id}
+          uri={media.url}
+          cacheKey={media.id}
+          alt={answer.textValue ?? label}
+        />
+        {!!answer.textValue && (
+          <AppText isCentered numberOfLines={4} style={styles.caption}>
+            {answer.textValue}
+          </AppText>
+        )}
+        {images.length > 1 && (
           <View style={styles.bar}>
-            <AppText
-              variant="section"
-              headingLevel={2}
-              numberOfLines={2}
-              style={styles.title}
-            >
-              {label}
+            <IconButton
+              icon="chevronLeft"
+              label="Previous photo"
+              onPress={() => selectAdjacentImage(-1)}
+            />
+            <AppText role="status" variant="hint" color="onSurfaceVariant">
+              {`${index + 1} of ${images.length}`}
             </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton
+              icon="chevronRight"
+              label="Next photo"
+              onPress={() => selectAdjacentImage(1)}
+            />
           </View>
-          <ZoomableImage
-            key={media.id}
-            uri={media.url}
-            cacheKey={media.id}
-            alt={answer.textValue ?? label}
-          />
-          {!!answer.textValue && (
-            <AppText isCentered numberOfLines={4} style={styles.caption}>
-              {answer.textValue}
-            </AppText>
-          )}
-          {images.length > 1 && (
-            <View style={styles.bar}>
-              <IconButton
-                icon="chevronLeft"
-                label="Previous photo"
-                onPress={() => selectAdjacentImage(-1)}
-              />
-              <AppText role="status" variant="hint" color="onSurfaceVariant">
-                {`${index + 1} of ${images.length}`}
-              </AppText>
-              <IconButton
-                icon="chevronRight"
-                label="Next photo"
-                onPress={() => selectAdjacentImage(1)}
-              />
-            </View>
-          )}
-        </SafeAreaView>
-      </SafeAreaProvider>
-    </Modal>
+        )}
+      </View>
+    </EditorModal>
   );
 }
 
-const useStyles = defineStyles(palette => ({
-  viewer: { flex: 1, backgroundColor: palette.background },
+const styles = StyleSheet.create({
+  viewer: { flex: 1 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -128,4 +129,4 @@ const useStyles = defineStyles(palette => ({
   },
   title: { flex: 1, paddingHorizontal: SPACING.sm },
   caption: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-}));
+});

@@ -1,0 +1,1 @@
+module.exports = { WebView: require('react-native').View };

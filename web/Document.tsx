@@ -2,7 +2,7 @@ import type { EntryAssets, WebPage } from '@inkfield/core';
 import { StyleSheet } from 'react-native-web';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../src/theme';
 import globalCss from './global.css?inline';
-import { ROOT_ELEMENT_ID } from './pageElements';
+import { PROPS_ELEMENT_ID, ROOT_ELEMENT_ID } from './pageElements';
 
 function createVariableRule(palette: Palette): string {
   const declarations = Object.entries(palette).map(
@@ -19,6 +19,8 @@ interface DocumentProps {
   assets?: EntryAssets;
   /** Markup that React rendered, so its text is already escaped. */
   contentHtml: string;
+  /** The props that the page's script hydrates `contentHtml` with. */
+  hydrationProps?: object;
 }
 
 export default function Document({
@@ -26,6 +28,7 @@ export default function Document({
   title,
   assets,
   contentHtml,
+  hydrationProps,
 }: DocumentProps) {
   const sheet = StyleSheet.getSheet();
   return (
@@ -53,6 +56,11 @@ export default function Document({
           id={ROOT_ELEMENT_ID}
           dangerouslySetInnerHTML={{ __html: contentHtml }}
         />
+        {hydrationProps && (
+          <script id={PROPS_ELEMENT_ID} type="application/json">
+            {JSON.stringify(hydrationProps).replaceAll('<', '\\u003c')}
+          </script>
+        )}
       </body>
     </html>
   );

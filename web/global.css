@@ -57,6 +57,29 @@ html {
   font: inherit;
 }
 
+/* A focused input must not scroll in under the toolbar. */
+[data-page='fill'] {
+  scroll-padding-bottom: 96px;
+}
+
+/* The browser skips style and layout for the distant questions of a long form. */
+.question-group:nth-child(n + 8) {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 720px;
+}
+
+/* The margins cancel the padding of PageLayout. */
+.form-toolbar {
+  position: sticky;
+  bottom: 0;
+  margin: 0 -16px -32px;
+}
+
+/* The gesture handler of the builder sets an inline `touch-action: none`, which blocks touch scrolling. */
+#question-list {
+  touch-action: pan-y pinch-zoom !important;
+}
+
 @media print {
   html {
     color-scheme: light;

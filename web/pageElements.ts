@@ -1,9 +1,19 @@
 export const ROOT_ELEMENT_ID = 'root';
+export const PROPS_ELEMENT_ID = 'page-props';
 
-export function getRootElement(): HTMLElement {
-  const element = document.getElementById(ROOT_ELEMENT_ID);
+function getElement(id: string): HTMLElement {
+  const element = document.getElementById(id);
   if (!element) {
-    throw new Error(`Page has no element with id=${ROOT_ELEMENT_ID}`);
+    throw new Error(`Page has no element with id=${id}`);
   }
   return element;
+}
+
+export function getRootElement(): HTMLElement {
+  return getElement(ROOT_ELEMENT_ID);
+}
+
+/** Returns the props that the server rendered this page with. */
+export function readPageProps<Props>(): Props {
+  return JSON.parse(getElement(PROPS_ELEMENT_ID).textContent) as Props;
 }

@@ -18,6 +18,7 @@ interface PageContent {
   title: string;
   content?: ReactNode;
   assets?: EntryAssets;
+  hydrationProps?: object;
 }
 
 function getPageContent(page: WebPage, assets: WebAssets): PageContent {
@@ -29,6 +30,7 @@ function getPageContent(page: WebPage, assets: WebAssets): PageContent {
         title: page.props.form.title,
         content: <FillPage {...page.props} />,
         assets: assets.fill,
+        hydrationProps: page.props,
       };
     case 'record':
       return {

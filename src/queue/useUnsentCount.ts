@@ -1,4 +1,7 @@
+import { useQueueSelector } from './hooks';
+import { selectUnsentResponses } from './selectors';
+
 /** Returns the number of drafts and pending responses that the Queue screen lists. */
 export function useUnsentCount(): number {
-  return 0;
+  return useQueueSelector(state => selectUnsentResponses(state).length);
 }

@@ -1,4 +1,5 @@
 import type { FillServices } from '../types';
+import { browserTab } from './browserTab';
 import { capture } from './capture';
 import { connectivity } from './connectivity';
 import { locks } from './locks';
@@ -16,4 +17,5 @@ export const fillServices: FillServices = {
   capture,
   connectivity,
   locks,
+  browserTab,
 };

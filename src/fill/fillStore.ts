@@ -1,0 +1,22 @@
+import { configureStore } from '@reduxjs/toolkit';
+import type { FillServices } from '../platform/types';
+import { queueSlice } from '../queue/queueSlice';
+import { sessionSlice } from '../store/sessionSlice';
+import { editorSlice } from './editorSlice';
+
+/** The store of the fill page and the service worker: the app's, without server data. */
+export function createFillStore(services: FillServices) {
+  return configureStore({
+    reducer: {
+      session: sessionSlice.reducer,
+      queue: queueSlice.reducer,
+      editors: editorSlice.reducer,
+    },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

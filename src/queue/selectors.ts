@@ -1,0 +1,38 @@
+import type { LocalResponse, ResponseAddress } from './localResponse';
+import type { QueueRootState } from './types';
+
+export function selectIsReady({ queue, session }: QueueRootState): boolean {
+  return queue.isLoaded && session.isRestored;
+}
+
+/** Another account's work is neither shown nor sent; a guest's is, whoever is signed in. */
+function isAccessible(
+  { session }: QueueRootState,
+  { userId }: ResponseAddress,
+): boolean {
+  return userId === null || userId === session.current?.userId;
+}
+
+export function selectResponse(
+  state: QueueRootState,
+  id: string | undefined,
+): LocalResponse | undefined {
+  const response = id ? state.queue.responses[id] : undefined;
+  return response && isAccessible(state, response) ? response : undefined;
+}
+
+/** Returns a new array of the drafts and pending responses, the latest change first. */
+export function selectUnsentResponses(state: QueueRootState): LocalResponse[] {
+  return Object.values(state.queue.responses)
+    .filter(
+      response =>
+        response.status !== 'submitted' && isAccessible(state, response),
+    )
+    .sort((left, right) => (left.updatedAt < right.updatedAt ? 1 : -1));
+}
+
+export function selectUnreadableCount(state: QueueRootState): number {
+  return state.queue.unreadableAddresses.filter(address =>
+    isAccessible(state, address),
+  ).length;
+}

@@ -1,0 +1,37 @@
+import { AppState } from 'react-native';
+import type { FillServices } from '../platform/types';
+import { restoreSession } from '../store/sessionSlice';
+import { observeStore } from '../utils/observeStore';
+import { connectBrowserTab } from './connectBrowserTab';
+import { loadQueue } from './persistence';
+import { createQueueRunner } from './queueRunner';
+import type { QueueStore, RequestSender } from './types';
+
+/** Loads the session and the stored responses, and keeps sending them. Returns the cleanup function. */
+export function startQueue(
+  store: QueueStore,
+  services: FillServices,
+  sendRequest: RequestSender,
+): () => void {
+  const { connectivity, browserTab } = services;
+  const { runQueue, resetBackoff, stopQueue } = createQueueRunner(
+    store,
+    services,
+    sendRequest,
+  );
+  const appStateSubscription = AppState.addEventListener(
+    'change',
+    state => state === 'active' && resetBackoff(),
+  );
+  const cleanupFunctions = [
+    stopQueue,
+    () => appStateSubscription.remove(),
+    connectivity.subscribe(() => connectivity.isOnline() && resetBackoff()),
+    observeStore(store, state => state.session, resetBackoff),
+    observeStore(store, state => state.queue.runRequestCount, runQueue),
+    ...(browserTab ? connectBrowserTab(store, browserTab) : []),
+  ];
+  void store.dispatch(restoreSession());
+  void store.dispatch(loadQueue());
+  return () => cleanupFunctions.forEach(runCleanup => runCleanup());
+}

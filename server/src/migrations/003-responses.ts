@@ -17,6 +17,7 @@ export const up: Migration = ({ context }) =>
       "clientSubmittedAt" timestamptz,
       "answersHash" text,
       "searchText" text,
+      "hiddenQuestionIndexes" integer[],
       "secureToken" text CHECK (char_length("secureToken") = 32),
       "secureLinkRevoked" boolean NOT NULL DEFAULT false,
       "isNotificationPending" boolean NOT NULL DEFAULT false,
@@ -25,7 +26,7 @@ export const up: Migration = ({ context }) =>
     );
     CREATE INDEX responses_submitted ON responses ("templateId", "submittedAt", id)
       INCLUDE ("templateVersion") WHERE status = 'submitted';
-    CREATE INDEX ON responses ("templateId", "templateVersion");
+    CREATE INDEX ON responses ("templateId", "templateVersion", status);
     CREATE INDEX ON responses ("respondentUserId") WHERE "respondentUserId" IS NOT NULL;
     CREATE INDEX ON responses ("templateId") WHERE "isNotificationPending";
     CREATE UNIQUE INDEX ON responses ("secureToken") WHERE "secureToken" IS NOT NULL;

@@ -9,13 +9,15 @@ export const up: Migration = ({ context }) =>
       "questionId" uuid NOT NULL REFERENCES questions ON DELETE CASCADE,
       "order" integer NOT NULL,
       "dateValue" date,
+      "submittedAt" timestamptz NOT NULL,
       "numberValue" double precision,
+      "templateVersion" integer NOT NULL,
+      "choiceMask" integer,
       "mediaId" uuid REFERENCES media DEFERRABLE INITIALLY DEFERRED,
       "choiceValues" text[],
       "textValue" text,
       PRIMARY KEY ("responseId", "order"),
       CHECK (num_nonnulls("textValue", "numberValue", "choiceValues", "dateValue", "mediaId") > 0)
     );
-    CREATE INDEX answers_question ON answers ("questionId");
     CREATE UNIQUE INDEX ON answers ("mediaId") WHERE "mediaId" IS NOT NULL;
   `);

@@ -20,8 +20,11 @@ export interface AnswerRow extends Model<
   choiceValues: string[] | null;
   dateValue: string | null;
   mediaId: string | null;
-  /** A copy of the response's time, so that analytics needs no join. */
+  /** `choiceValues` and "Other" as bits; see analytics/choiceMasks.ts. */
+  choiceMask: number | null;
+  // Copies of the response's columns, so that analytics needs no join.
   submittedAt: Date;
+  templateVersion: number;
 }
 
 export function defineAnswer(sequelize: Sequelize): ModelStatic<AnswerRow> {
@@ -35,6 +38,8 @@ export function defineAnswer(sequelize: Sequelize): ModelStatic<AnswerRow> {
     choiceValues: DataTypes.ARRAY(DataTypes.TEXT),
     dateValue: DataTypes.DATEONLY,
     mediaId: DataTypes.UUID,
+    choiceMask: DataTypes.INTEGER,
     submittedAt: DataTypes.DATE,
+    templateVersion: DataTypes.INTEGER,
   });
 }

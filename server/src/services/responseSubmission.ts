@@ -4,6 +4,7 @@ import {
   type SubmitResponseBody,
   type SubmitResponseResult,
 } from '@inkfield/core';
+import { addChoiceMasks } from '../analytics/choiceMasks';
 import { listHiddenQuestionIndexes } from '../analytics/hiddenQuestions';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
@@ -30,12 +31,14 @@ const SUBMIT_SQL = `
       "hiddenQuestionIndexes" = $hiddenQuestionIndexes,
       "isNotificationPending" = $isNotificationPending
     WHERE id = $id AND status <> 'submitted'
-    RETURNING id, "submittedAt"
+    RETURNING id, "submittedAt", "templateVersion"
   ), inserted AS (
     INSERT INTO answers ("responseId", "order", "questionId", "textValue", "numberValue",
-                         "choiceValues", "dateValue", "mediaId", "submittedAt")
+                         "choiceValues", "dateValue", "mediaId", "choiceMask",
+                         "submittedAt", "templateVersion")
     SELECT submitted.id, a.ordinality - 1, a."questionId", a."textValue", a."numberValue",
-           a."choiceValues", a."dateValue", a."mediaId", submitted."submittedAt"
+           a."choiceValues", a."dateValue", a."mediaId", a."choiceMask",
+           submitted."submittedAt", submitted."templateVersion"
     FROM submitted, json_populate_recordset(NULL::answers, $answers) WITH ORDINALITY a
   )
   SELECT id FROM submitted`;
@@ -88,8 +91,7 @@ export async function submitResponse(
     submission.templateVersion,
   );
   const answers = validateSubmittedAnswers(questions, request.answers);
-  const answersJson = JSON.stringify(answers);
-  const answersHash = hashText(answersJson);
+  const answersHash = hashText(JSON.stringify(answers));
   if (submission.status === 'submitted') {
     return getRepeatResult(submission, answersHash);
   }
@@ -106,7 +108,7 @@ export async function submitResponse(
       : null,
     respondentUserId: (!isAnonymous && user?.id) || null,
     respondentName,
-    answers: answersJson,
+    answers: JSON.stringify(addChoiceMasks(questions, answers)),
     answersHash,
     searchText: createSearchText(respondentName, answers),
     hiddenQuestionIndexes: listHiddenQuestionIndexes(questions, answers),

@@ -11,8 +11,10 @@ const extensions = [
 /** Without this transform, Reanimated's animations and gestures silently do nothing. */
 function createWorkletsPlugin(): ReturnType<typeof babel> {
   return babel({
-    include:
+    include: [
       /node_modules\/react-native-(?:reanimated|worklets|gesture-handler|reorderable-list)\/.*\.js$/,
+      /\/src\/.*\.tsx?$/,
+    ],
     exclude: /\0/,
     parserOpts: { plugins: ['jsx'] },
     presets: [

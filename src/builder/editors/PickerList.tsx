@@ -1,0 +1,71 @@
+import { foldSearchText } from '@inkfield/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { AppIconName } from '../../components/AppIcon';
+import AppText from '../../components/AppText';
+import ListRow from '../../components/ListRow';
+import SearchField from '../../components/SearchField';
+
+const MAX_VISIBLE_COUNT = 30;
+
+export interface PickerItem<Value> {
+  key: string | number;
+  value: Value;
+  title: string;
+  subtitle?: string;
+  icon?: AppIconName;
+}
+
+interface PickerListProps<Value> {
+  items: readonly PickerItem<Value>[];
+  selectedKey: string | number;
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+}
+
+export default function PickerList<Value>({
+  items,
+  selectedKey,
+  onSelect,
+  onClose,
+}: PickerListProps<Value>) {
+  const [searchText, setSearchText] = useState('');
+  const terms = foldSearchText(searchText).split(' ');
+  const matches = items.filter(({ title, subtitle = '' }) => {
+    const text = foldSearchText(`${title} ${subtitle}`);
+    return terms.every(term => text.includes(term));
+  });
+  return (
+    <>
+      {items.length > MAX_VISIBLE_COUNT && (
+        <SearchField
+          label="Search"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <View>
+        {matches
+          .slice(0, MAX_VISIBLE_COUNT)
+          .map(({ key, value, ...rowProps }) => (
+            <ListRow
+              key={key}
+              {...rowProps}
+              isSelected={key === selectedKey}
+              onPress={() => {
+                onClose();
+                if (key !== selectedKey) {
+                  onSelect(value);
+                }
+              }}
+            />
+          ))}
+      </View>
+      {(matches.length === 0 || matches.length > MAX_VISIBLE_COUNT) && (
+        <AppText variant="hint" color="onSurfaceVariant" isCentered>
+          {matches.length === 0 ? 'Nothing matches.' : 'Search to find others.'}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,8 +1,10 @@
+import { Socket } from 'node:net';
 import path from 'node:path';
 import {
   ConnectionError,
   QueryTypes,
   Sequelize,
+  type Options,
   type Transaction,
 } from 'sequelize';
 import { Umzug, type UmzugStorage } from 'umzug';
@@ -20,18 +22,36 @@ export interface Database extends Models {
   ): Promise<Row[]>;
 }
 
+/** Probes detect a peer that vanished without closing the connection, as in a failover. */
+export const KEEP_ALIVE_DELAY_MS = 10_000;
+
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  'client_min_messages=warning',
+  // JIT compilation costs the analytics aggregates more than it saves.
+  'jit=off',
+  // PostgreSQL then releases the locks of a vanished instance within a minute.
+  'tcp_keepalives_idle=30',
+  'tcp_keepalives_interval=10',
+  'tcp_keepalives_count=3',
+];
+
 export function createDatabase(url: string, poolSize: number): Database {
-  const sequelize = new Sequelize(url, {
+  const options: Options & { keepDefaultTimezone: boolean } = {
     logging: false,
     define: { timestamps: false, freezeTableName: true },
     pool: { max: poolSize, acquire: 10_000 },
-    // JIT compilation costs the analytics aggregates more than it saves.
+    // Sequelize would set these two by a query, whose failure it does not report as a connection error.
+    keepDefaultTimezone: true,
     dialectOptions: {
-      options: '-c jit=off',
-      keepAlive: true,
+      clientMinMessages: 'ignore',
+      options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
+      // Sequelize does not pass on pg's keep-alive delay, and the system's default is two hours.
+      stream: () => new Socket().setKeepAlive(true, KEEP_ALIVE_DELAY_MS),
       connectionTimeoutMillis: 10_000,
     },
-  });
+  };
+  const sequelize = new Sequelize(url, options);
   return {
     ...defineModels(sequelize),
     url,

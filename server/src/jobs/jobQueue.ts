@@ -1,6 +1,8 @@
+import type { PoolConfig } from 'pg';
 import { PgBoss } from 'pg-boss';
 import { QueryTypes, type Transaction } from 'sequelize';
 import type { AppContext, AppDependencies } from '../context';
+import { KEEP_ALIVE_DELAY_MS } from '../database';
 
 export interface Job<Payload extends object = object> {
   name: string;
@@ -21,8 +23,17 @@ export interface JobQueue {
   stop(): Promise<void>;
 }
 
-/** Retries for over four days, as RFC 5321 advises for mail. Payloads are not kept afterwards. */
+/**
+ * Heartbeats free the job of a dead instance within minutes. Without them it waits for its expiry,
+ * which must outlast the slowest job, since an expired job is started a second time.
+ */
+const LIVENESS_OPTIONS = { heartbeatSeconds: 60, expireInSeconds: 4 * 3600 };
+
+const RECURRING_QUEUE_OPTIONS = { ...LIVENESS_OPTIONS, retryLimit: 0 };
+
+/** Retries for over four days, as RFC 5321 advises for mail. The next maintenance deletes the payload. */
 const RETRIED_QUEUE_OPTIONS = {
+  ...LIVENESS_OPTIONS,
   retryLimit: 120,
   retryDelay: 2,
   retryBackoff: true,
@@ -30,17 +41,28 @@ const RETRIED_QUEUE_OPTIONS = {
   deleteAfterSeconds: 1,
 };
 
+/** A worker otherwise takes one job per two-second poll, whatever the backlog. */
+const WORK_OPTIONS = { burstWhenBatchFull: true };
+
 export async function createJobQueue(
   { database, logger }: Pick<AppDependencies, 'database' | 'logger'>,
   jobs: readonly Job[],
 ): Promise<JobQueue> {
-  const boss = new PgBoss({ connectionString: database.url, max: 2 });
+  const poolOptions: PoolConfig = {
+    connectionString: database.url,
+    max: 2,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  };
+  const boss = new PgBoss({ ...poolOptions, maintenanceIntervalSeconds: 600 });
   boss.on('error', error => logger.error({ error }, 'Job queue error'));
   await boss.start();
   for (const { name, cron } of jobs) {
-    await boss.createQueue(
+    await boss.createQueue(name, { policy: cron ? 'exclusive' : 'standard' });
+    // `createQueue` keeps the options of an existing queue.
+    await boss.updateQueue(
       name,
-      cron ? { policy: 'exclusive', retryLimit: 0 } : RETRIED_QUEUE_OPTIONS,
+      cron ? RECURRING_QUEUE_OPTIONS : RETRIED_QUEUE_OPTIONS,
     );
   }
 
@@ -60,7 +82,7 @@ export async function createJobQueue(
     },
     async startWorkers(context) {
       for (const job of jobs) {
-        await boss.work<object>(job.name, async batch => {
+        await boss.work<object>(job.name, WORK_OPTIONS, async batch => {
           for (const { id, data } of batch) {
             await job.run(context, data).catch((error: unknown) => {
               logger.error(

@@ -11,17 +11,13 @@ import {
   stat,
 } from 'node:fs/promises';
 import path from 'node:path';
-import { createUnavailableError } from '../errors';
 import { ignoreErrorCodes } from '../utils/systemErrors';
 import {
   ObjectNotFoundError,
+  throwUnavailableError,
   type MediaStorage,
   type StoredObject,
 } from './mediaStorage';
-
-function throwUnavailableError(error: unknown): never {
-  throw createUnavailableError(error);
-}
 
 async function syncPath(entryPath: string, flags: 'r' | 'r+'): Promise<void> {
   const handle = await open(entryPath, flags);

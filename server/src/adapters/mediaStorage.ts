@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { createUnavailableError } from '../errors';
 
 /** Inclusive byte offsets. */
 export interface ByteRange {
@@ -17,6 +18,10 @@ export class ObjectNotFoundError extends Error {
   constructor(key: string) {
     super(`The media store has no object with key=${key}`);
   }
+}
+
+export function throwUnavailableError(error: unknown): never {
+  throw createUnavailableError(error);
 }
 
 /**

@@ -1,8 +1,12 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import type { MediaStorage } from '../adapters/mediaStorage';
+import {
+  ObjectNotFoundError,
+  type MediaStorage,
+} from '../adapters/mediaStorage';
 import type { AppContext } from '../context';
+import { createUnavailableError } from '../errors';
 import type { Upload } from '../policies/media';
 import { processMedia } from './processing';
 import { generateMediaKey } from './storageKeys';
@@ -50,7 +54,12 @@ async function assembleFile(
       yield* await mediaStorage.readObject(key);
     }
     yield* createReadStream(file.path);
-  }, createWriteStream(outputPath));
+  }, createWriteStream(outputPath)).catch((error: unknown) => {
+    // A store can also fail in the middle of a stream.
+    throw error instanceof ObjectNotFoundError
+      ? error
+      : createUnavailableError(error);
+  });
   return outputPath;
 }
 

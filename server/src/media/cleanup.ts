@@ -5,6 +5,8 @@ import { listObjectKeys } from './chunkStorage';
 import { getLogoKey, parseKey, type ParsedKey } from './storageKeys';
 import type { MediaState } from './uploadState';
 
+type CleanupContext = Pick<AppContext, 'database' | 'mediaStorage' | 'clock'>;
+
 const BATCH_SIZE = 500;
 /** An object is written before the row that references it; no request lasts this long. */
 const ORPHAN_MIN_AGE_MS = DAY_MS;
@@ -28,7 +30,7 @@ const DELETE_UNREFERENCED_SQL = `
   RETURNING *`;
 
 async function deleteInBatches(
-  { database, mediaStorage }: AppContext,
+  { database, mediaStorage }: CleanupContext,
   sql: string,
   bind?: Record<string, unknown>,
 ): Promise<void> {
@@ -40,7 +42,9 @@ async function deleteInBatches(
 }
 
 /** Deletes the media of responses never submitted, and the media that a submitted response left out. */
-export async function deleteUnusedMedia(context: AppContext): Promise<void> {
+export async function deleteUnusedMedia(
+  context: CleanupContext,
+): Promise<void> {
   await deleteInBatches(context, DELETE_EXPIRED_SQL, {
     cutoff: addMilliseconds(
       context.clock.now(),
@@ -51,7 +55,7 @@ export async function deleteUnusedMedia(context: AppContext): Promise<void> {
 }
 
 async function deleteUnreferencedKeys(
-  { database, mediaStorage }: AppContext,
+  { database, mediaStorage }: CleanupContext,
   parsedKeys: readonly ParsedKey[],
 ): Promise<void> {
   const owners = await database.User.findAll({
@@ -81,7 +85,7 @@ async function deleteUnreferencedKeys(
 
 /** Deletes the objects that no row references, which a crash or a store failure leaves behind. */
 export async function deleteOrphanedObjects(
-  context: AppContext,
+  context: CleanupContext,
 ): Promise<void> {
   const cutoff = addMilliseconds(context.clock.now(), -ORPHAN_MIN_AGE_MS);
   const batch: ParsedKey[] = [];

@@ -52,8 +52,6 @@ export async function sendMedia(
   const entityTag = `"${hashText(key)}"`;
   response.set({
     'Accept-Ranges': 'bytes',
-    // A browser revalidates each use, so that a revoked link stops at once.
-    'Cache-Control': 'private, no-cache',
     'Content-Security-Policy':
       "default-src 'none'; img-src 'self'; media-src 'self'; style-src 'unsafe-inline'; sandbox allow-same-origin allow-downloads",
     ETag: entityTag,

@@ -66,6 +66,8 @@ export function addMediaRoutes(router: Router, context: AppContext): void {
       ? null
       : (await requireUser(context, request)).id;
     const media = await findReadableMedia(context, request.params.id, ownerId);
+    // A browser revalidates each use, so that an expired or deleted file stops at once.
+    response.set('Cache-Control', 'private, no-cache');
     await sendMedia(context, request, response, media);
   });
 }

@@ -16,7 +16,7 @@ const MAX_PACKET_COUNT = 250_000;
 export interface TrackCursor {
   sink: EncodedPacketSink;
   packet: EncodedPacket | null;
-  remainingPacketCount: number;
+  packetCount: number;
   writePacket(packet: EncodedPacket): Promise<void>;
 }
 
@@ -29,15 +29,14 @@ async function openTrack(
   }
   const sink = new EncodedPacketSink(track);
   let packet = await sink.getFirstPacket();
-  let remainingPacketCount = packetCount;
   // A clip cut without re-encoding can start with frames that no player can decode.
-  for (; packet?.type === 'delta'; remainingPacketCount--) {
+  while (packet?.type === 'delta') {
     packet = await sink.getNextPacket(packet);
   }
   if (!packet) {
     throw new Error('The track has no key packet');
   }
-  return { sink, packet, remainingPacketCount };
+  return { sink, packet, packetCount };
 }
 
 export async function addVideoTrack(
@@ -54,7 +53,7 @@ export async function addVideoTrack(
   output.addVideoTrack(source, {
     rotation: await track.getRotation(),
     flip: await track.getFlip(),
-    maximumPacketCount: cursor.remainingPacketCount,
+    maximumPacketCount: cursor.packetCount,
   });
   return {
     ...cursor,
@@ -74,7 +73,7 @@ export async function addAudioTrack(
   const cursor = await openTrack(track);
   const source = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(source, {
-    maximumPacketCount: cursor.remainingPacketCount,
+    maximumPacketCount: cursor.packetCount,
   });
   return {
     ...cursor,
@@ -95,15 +94,11 @@ export async function copyPackets(
     );
     const { packet } = cursor;
     if (!packet) {
-      break;
+      return;
     }
     await cursor.writePacket(
       packet.clone({ timestamp: packet.timestamp - startTimeSec }),
     );
     cursor.packet = await cursor.sink.getNextPacket(packet);
-    cursor.remainingPacketCount--;
-  }
-  if (cursors.some(cursor => cursor.remainingPacketCount > 0)) {
-    throw new Error('The file ends before its last indexed packet');
   }
 }

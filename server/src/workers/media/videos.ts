@@ -22,6 +22,7 @@ import {
 } from 'mediabunny';
 import type { ProcessedFile } from './types';
 import { addAudioTrack, addVideoTrack, copyPackets } from './videoTracks';
+import { isTruncated } from './videoTruncation';
 
 const BUFFER_BYTES = 2 * MEGABYTE;
 
@@ -112,6 +113,9 @@ export async function remuxVideo(inputPath: string): Promise<ProcessedFile> {
     source: new FilePathSource(inputPath, { maxCacheSize: BUFFER_BYTES }),
   });
   try {
+    if (await isTruncated(input, inputPath)) {
+      throw new Error('The file is truncated');
+    }
     return await remuxInput(input, `${inputPath}.processed`);
   } finally {
     input.dispose();

@@ -49,7 +49,7 @@ export async function insertGeneratedResponses(
         isViaLink: true,
         status: 'submitted',
         answersHash: hashText(JSON.stringify(answers)),
-        searchText: createSearchText(response.respondentName, answers),
+        searchText: createSearchText(response.respondentName ?? null, answers),
         hiddenQuestionIndexes: listHiddenQuestionIndexes(questions, answers),
         secureLinkRevoked: false,
         isNotificationPending: false,

@@ -106,7 +106,7 @@ export interface GeneratorOptions {
 export interface GeneratedResponse {
   startedAt: Date;
   submittedAt: Date;
-  respondentName: string | null;
+  respondentName?: string;
   answers: Answer[];
 }
 
@@ -141,7 +141,7 @@ export function* generateResponses(
         submittedAt.getTime() - (1 + 8 * getRandom()) * MINUTE_MS,
       ),
       submittedAt,
-      respondentName: getRandom() < 0.3 ? `Respondent ${index + 1}` : null,
+      respondentName: getRandom() < 0.3 ? `Respondent ${index + 1}` : undefined,
       answers: validateAnswers(questions, valuesByQuestionId).answers,
     };
   }

@@ -6,13 +6,17 @@ import {
   type DateRange,
 } from '@inkfield/core';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from './Button';
 import DateInput from './DateInput';
 import Field from './Field';
 import Row from './Row';
 import Sheet from './Sheet';
 
-const ALL_DATES: DateRange = { startDate: undefined, endDate: undefined };
+export const ALL_DATES: DateRange = {
+  startDate: undefined,
+  endDate: undefined,
+};
 
 function listPresets(): { label: string; range: DateRange }[] {
   const today = getCalendarDate(new Date());
@@ -129,6 +133,7 @@ function DateRangeSheet({
             variant={isSameRange(range, value) ? 'tonal' : 'outlined'}
             icon={isSameRange(range, value) ? 'check' : undefined}
             onPress={() => selectRange(range)}
+            style={styles.preset}
           />
         ))}
       </Row>
@@ -176,3 +181,5 @@ export default function DateRangeFilter({
     </>
   );
 }
+
+const styles = StyleSheet.create({ preset: { flexGrow: 1 } });

@@ -93,7 +93,7 @@ export function describeDailyChart(
   );
   const axisMaximum = getAxisMaximum(peakDay.responseCount);
   const range = { startDate: days[0]?.date, endDate: days.at(-1)?.date };
-  const caption = `Busiest day: ${describeDay(peakDay, displayLocale)}`;
+  const caption = `Peak: ${describeDay(peakDay, displayLocale)}`;
   return {
     axisMaximum,
     countLabels: [axisMaximum, axisMaximum / 2, 0].map(count =>

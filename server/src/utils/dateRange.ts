@@ -48,7 +48,7 @@ export const dateRangeQuerySchema = object({
     !(startDate && endDate && startDate > endDate) ||
     createError({
       path: 'endDate',
-      message: 'endDate must not be before startDate.',
+      message: 'The end date must not be before the start date.',
     }),
 );
 

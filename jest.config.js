@@ -41,7 +41,12 @@ const appProject = {
   ],
   setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
   moduleNameMapper: { '^axios$': require.resolve('axios') },
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.(?:m?js|tsx?)$': [
+      'babel-jest',
+      { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+  },
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|standard-navigation|@shopify|expo|lucide-react-native|@reduxjs|react-redux|immer|fast-check|pure-rand)',
   ],

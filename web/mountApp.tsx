@@ -4,9 +4,11 @@ import type { Billing } from '../src/platform/billing';
 import { fillServices } from '../src/platform/web/fillServices';
 import { sharing } from '../src/platform/web/sharing';
 import { getRootElement } from './pageElements';
+import { registerServiceWorker } from './serviceWorker/register';
 
 export function mountApp(billing: Billing): void {
   createRoot(getRootElement()).render(
     <App services={{ ...fillServices, sharing, billing }} />,
   );
+  addEventListener('load', registerServiceWorker);
 }

@@ -1,11 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
-import type { FillServices } from '../platform/types';
+import type { QueueServices } from '../platform/types';
 import { queueSlice } from '../queue/queueSlice';
 import { sessionSlice } from '../store/sessionSlice';
 import { editorSlice } from './editorSlice';
 
 /** The store of the fill page and the service worker: the app's, without server data. */
-export function createFillStore(services: FillServices) {
+export function createFillStore(services: QueueServices) {
   return configureStore({
     reducer: {
       session: sessionSlice.reducer,

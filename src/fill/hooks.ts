@@ -2,7 +2,7 @@ import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { createContext, use, type ComponentRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import type { FillServices } from '../platform/types';
+import type { QueueServices } from '../platform/types';
 import type { Editor, FillRootState } from './types';
 
 export const EditorContext = createContext<Editor | null>(null);
@@ -22,7 +22,7 @@ export function useEditor(): Editor {
 
 export const useFillDispatch =
   useDispatch.withTypes<
-    ThunkDispatch<FillRootState, FillServices, UnknownAction>
+    ThunkDispatch<FillRootState, QueueServices, UnknownAction>
   >();
 
 /** Renders again only when a field or item of the selected value changes. */

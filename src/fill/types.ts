@@ -1,7 +1,7 @@
 import type { FormDefinition, Question, ResponseTarget } from '@inkfield/core';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
-import type { FillServices } from '../platform/types';
+import type { QueueServices } from '../platform/types';
 import type { QueueRootState } from '../queue/types';
 import type { EditorState } from './editorSlice';
 
@@ -12,7 +12,7 @@ export interface FillRootState extends QueueRootState {
 export type FillThunk<Result = void> = ThunkAction<
   Promise<Result>,
   FillRootState,
-  FillServices,
+  QueueServices,
   UnknownAction
 >;
 

@@ -8,8 +8,8 @@ import type { MediaFiles } from './mediaFiles';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
-/** What filling in and submitting a form needs; the public fill page has only these. */
-export interface FillServices {
+/** What storing and sending responses needs; the service worker has only these. */
+export interface QueueServices {
   /** Origin of the server, without a trailing slash; empty in a browser, which uses its own. */
   serverUrl: string;
   /** Returns a version 4 UUID from a cryptographic random source. */
@@ -17,11 +17,15 @@ export interface FillServices {
   tokenStorage: TokenStorage;
   storage: KeyValueStorage;
   mediaFiles: MediaFiles;
-  capture: Capture;
   connectivity: Connectivity;
   locks: Locks;
   /** Absent on a phone. */
   browserTab?: BrowserTab;
+}
+
+/** What filling in a form needs; the public fill page has only these. */
+export interface FillServices extends QueueServices {
+  capture: Capture;
 }
 
 /** Built by an entry point and passed to `<App services={...} />`. */

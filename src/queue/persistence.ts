@@ -1,6 +1,6 @@
 import type { ReleaseLock } from '../platform/locks';
 import type { LocalMedia } from '../platform/mediaFiles';
-import type { FillServices } from '../platform/types';
+import type { QueueServices } from '../platform/types';
 import { runSerially } from '../utils/runSerially';
 import {
   listLocalMedia,
@@ -32,7 +32,7 @@ function reportStorageError(error: unknown): undefined {
 }
 
 async function readResponse(
-  { storage }: FillServices,
+  { storage }: QueueServices,
   address: ResponseAddress,
 ): Promise<LocalResponse | 'missing' | 'unreadable'> {
   try {
@@ -45,7 +45,7 @@ async function readResponse(
 }
 
 async function deleteFiles(
-  { mediaFiles }: FillServices,
+  { mediaFiles }: QueueServices,
   files: readonly LocalMedia[],
 ): Promise<void> {
   await Promise.all(
@@ -134,7 +134,7 @@ export function updateResponse(
 
 /** Removes `response` from storage. Its files go first, so that an interruption orphans none. */
 export function eraseResponse(
-  services: FillServices,
+  services: QueueServices,
   { id, userId, values, discardedMedia }: LocalResponse,
 ): Promise<void> {
   return runSerially(id, async () => {

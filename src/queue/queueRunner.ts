@@ -1,5 +1,5 @@
 import { isAnswered, LIMITS } from '@inkfield/core';
-import type { FillServices } from '../platform/types';
+import type { QueueServices } from '../platform/types';
 import {
   isSendable,
   sumUploadBytes,
@@ -46,7 +46,7 @@ function getChannel({ status, submission }: LocalResponse): Channel {
 
 export function createQueueRunner(
   { dispatch, getState }: QueueStore,
-  services: FillServices,
+  services: QueueServices,
   sendRequest: RequestSender,
 ): QueueRunner {
   const activeChannels = new Set<Channel>();

@@ -13,7 +13,7 @@ import {
   type RequestError,
   type RequestResult,
 } from '../api/requestError';
-import type { FillServices } from '../platform/types';
+import type { QueueServices } from '../platform/types';
 import type { LocalResponse, Submission, Upload } from './localResponse';
 import type { RequestSender } from './types';
 
@@ -57,7 +57,7 @@ function unwrapResult<Data extends { id: string }>(
 }
 
 export function createResponseClient(
-  { serverUrl, mediaFiles }: FillServices,
+  { serverUrl, mediaFiles }: QueueServices,
   sendRequest: RequestSender,
   response: LocalResponse,
   token?: string,

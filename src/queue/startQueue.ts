@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import type { FillServices } from '../platform/types';
+import type { QueueServices } from '../platform/types';
 import { restoreSession } from '../store/sessionSlice';
 import { observeStore } from '../utils/observeStore';
 import { connectBrowserTab } from './connectBrowserTab';
@@ -10,7 +10,7 @@ import type { QueueStore, RequestSender } from './types';
 /** Loads the session and the stored responses, and keeps sending them. Returns the cleanup function. */
 export function startQueue(
   store: QueueStore,
-  services: FillServices,
+  services: QueueServices,
   sendRequest: RequestSender,
 ): () => void {
   const { connectivity, browserTab } = services;

@@ -5,7 +5,7 @@ import type {
 } from '@reduxjs/toolkit';
 import type { ServerAccess } from '../api/client';
 import type { RequestResult } from '../api/requestError';
-import type { FillServices } from '../platform/types';
+import type { QueueServices } from '../platform/types';
 import type { SessionState } from '../store/sessionSlice';
 import type { QueueState } from './queueSlice';
 
@@ -18,12 +18,12 @@ export interface QueueRootState {
 export type QueueThunk<Result = void> = ThunkAction<
   Promise<Result>,
   QueueRootState,
-  FillServices,
+  QueueServices,
   UnknownAction
 >;
 
 export interface QueueStore {
-  dispatch: ThunkDispatch<QueueRootState, FillServices, UnknownAction>;
+  dispatch: ThunkDispatch<QueueRootState, QueueServices, UnknownAction>;
   getState: () => QueueRootState;
   subscribe: (listener: () => void) => () => void;
 }

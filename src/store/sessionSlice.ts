@@ -7,7 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { clearDeviceCache, openDeviceCache } from '../api/deviceCache';
 import type { StoredSession } from '../platform/tokenStorage';
-import type { FillServices } from '../platform/types';
+import type { QueueServices } from '../platform/types';
 
 export interface SessionState {
   /** False until token storage has been read. */
@@ -43,7 +43,7 @@ export const { sessionLoaded, sessionEnded } = sessionSlice.actions;
 type SessionThunk = ThunkAction<
   Promise<void>,
   unknown,
-  FillServices,
+  QueueServices,
   UnknownAction
 >;
 

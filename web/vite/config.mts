@@ -3,6 +3,10 @@ import path from 'node:path';
 import type { EntryAssets } from '@inkfield/core';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig, Rolldown, ViteBuilder } from 'vite';
+import {
+  ASSET_LIST_SUFFIX,
+  SERVICE_WORKER_FILE_NAME,
+} from '../serviceWorker/names.mts';
 import { precompressScripts } from './precompress.mts';
 import { reactNativeWeb } from './reactNativeWeb.mts';
 
@@ -14,27 +18,52 @@ export const ENTRY_PATHS = {
 
 export const RENDER_MODULE_PATH = 'web/render.tsx';
 
-function listEntryAssets({
-  output,
-}: Rolldown.RolldownOutput): [string, EntryAssets][] {
+type Chunk = Rolldown.OutputChunk;
+
+/** Returns the URL of `entry`, then of each chunk that `listImports` leads to. */
+function listChunkUrls(
+  chunks: Chunk[],
+  entry: Chunk,
+  listImports: (chunk: Chunk) => string[],
+): string[] {
+  const reachedChunks = new Set([entry]);
+  for (const importer of reachedChunks) {
+    chunks
+      .filter(chunk => listImports(importer).includes(chunk.fileName))
+      .forEach(chunk => reachedChunks.add(chunk));
+  }
+  return [...reachedChunks].map(chunk => `/${chunk.fileName}`);
+}
+
+/** Writes each entry's asset list for the service worker, and returns what its page loads. */
+async function describeEntries(
+  { output }: Rolldown.RolldownOutput,
+  clientDirectory: string,
+): Promise<[string, EntryAssets][]> {
   const chunks = output.filter(file => file.type === 'chunk');
-  return chunks
-    .filter(chunk => chunk.isEntry)
-    .map(entry => {
-      const importedFileNames = new Set(entry.imports);
-      for (const fileName of importedFileNames) {
-        chunks
-          .find(chunk => chunk.fileName === fileName)
-          ?.imports.forEach(name => importedFileNames.add(name));
-      }
-      return [
+  const entries: [string, EntryAssets][] = [];
+  for (const entry of chunks) {
+    if (entry.isEntry && entry.fileName !== SERVICE_WORKER_FILE_NAME) {
+      const initialUrls = listChunkUrls(chunks, entry, chunk => chunk.imports);
+      entries.push([
         entry.name,
         {
-          scriptUrls: [`/${entry.fileName}`],
-          preloadUrls: [...importedFileNames].map(name => `/${name}`),
+          scriptUrls: initialUrls.slice(0, 1),
+          preloadUrls: initialUrls.slice(1),
         },
-      ];
-    });
+      ]);
+      await writeFile(
+        path.join(clientDirectory, entry.fileName + ASSET_LIST_SUFFIX),
+        JSON.stringify(
+          listChunkUrls(chunks, entry, chunk => [
+            ...chunk.imports,
+            ...chunk.dynamicImports,
+          ]),
+        ),
+      );
+    }
+  }
+  return entries;
 }
 
 async function buildEnvironments(
@@ -42,14 +71,14 @@ async function buildEnvironments(
   outputDirectory: string,
 ): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
+  const clientDirectory = path.join(outputDirectory, 'client');
   const entries: [string, EntryAssets][] = [];
   for (const environment of Object.values(builder.environments)) {
     const result = await builder.build(environment);
     if (environment.config.consumer === 'client' && 'output' in result) {
-      entries.push(...listEntryAssets(result));
+      entries.push(...(await describeEntries(result, clientDirectory)));
     }
   }
-  const clientDirectory = path.join(outputDirectory, 'client');
   await writeFile(
     path.join(clientDirectory, 'entries.json'),
     JSON.stringify(Object.fromEntries(entries)),
@@ -102,6 +131,19 @@ export function createViteConfig({
         build: {
           ...clientBuild,
           rolldownOptions: { input: { fill: ENTRY_PATHS.fill } },
+        },
+      },
+      serviceWorker: {
+        consumer: 'client',
+        build: {
+          ...clientBuild,
+          rolldownOptions: {
+            input: 'web/entries/serviceWorker.ts',
+            output: {
+              format: 'iife',
+              entryFileNames: SERVICE_WORKER_FILE_NAME,
+            },
+          },
         },
       },
       ssr: {

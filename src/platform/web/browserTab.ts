@@ -50,6 +50,10 @@ export const browserTab: BrowserTab = {
     } else if (!wasQueued) {
       document.addEventListener('visibilitychange', requestBackgroundSync);
       requestBackgroundSync();
+      // Exempts the storage from eviction. Firefox asks the user, so it is requested only when needed.
+      if (!navigator.onLine) {
+        void navigator.storage.persist();
+      }
     }
     wasQueued = isQueued;
   },

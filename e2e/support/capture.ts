@@ -5,7 +5,10 @@ import {
   type Locator,
   type Page,
 } from '@playwright/test';
+import { publishTemplate, type TestOwner } from '../../test/apiClient';
+import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { createJpeg } from '../../test/mediaUpload';
+import { openFillPage } from './fill';
 
 type Files = Parameters<FileChooser['setFiles']>[0];
 
@@ -18,6 +21,18 @@ export const CENTER_LINE = [
 /** Returns the controls of the photo, video or signature question `label`. */
 export function getMediaQuestion(page: Page, label: string) {
   return page.getByRole('group', { name: label, exact: true });
+}
+
+/** Publishes a form with one question and opens its fill page. */
+export async function openMediaQuestion(
+  page: Page,
+  owner: TestOwner,
+  ...definition: Parameters<typeof buildQuestion>
+) {
+  const question = buildQuestion(...definition);
+  const template = await publishTemplate(owner, buildTemplateInput([question]));
+  await openFillPage(page, template);
+  return { template, question: getMediaQuestion(page, question.label) };
 }
 
 export async function pickFiles(question: Locator, files: Files) {
@@ -77,8 +92,8 @@ export async function attachPhoto(
   await saveDrawing(question.page());
 }
 
-/** Records from Chromium's fake camera. */
-export async function recordVideo(question: Locator, durationSec = 1) {
+/** Starts to record from Chromium's fake camera, and waits until the timer shows `durationSec`. */
+export async function startRecording(question: Locator, durationSec: number) {
   const page = question.page();
   await page.context().grantPermissions(['camera', 'microphone']);
   await question.getByRole('button', { name: 'Record video' }).click();
@@ -91,7 +106,11 @@ export async function recordVideo(question: Locator, durationSec = 1) {
       { intervals: [100] },
     )
     .toBe(true);
-  await confirmDialog(page, 'Camera', 'Stop recording');
+}
+
+export async function recordVideo(question: Locator, durationSec = 2) {
+  await startRecording(question, durationSec);
+  await confirmDialog(question.page(), 'Camera', 'Stop recording');
   await expect(
     question.getByRole('button', { name: 'Remove video' }),
   ).toBeVisible();

@@ -22,14 +22,12 @@ export function useDrawingSave(
     ...state,
     saveDrawing(drawing) {
       setState({ isSaving: true });
-      capture
-        .storeDrawing(drawing)
-        .then(onSaved, error =>
-          setState({
-            isSaving: false,
-            errorMessage: describeCaptureError(error),
-          }),
-        );
+      capture.storeDrawing(drawing).then(onSaved, error =>
+        setState({
+          isSaving: false,
+          errorMessage: describeCaptureError(error),
+        }),
+      );
     },
   };
 }

@@ -1,8 +1,8 @@
+import type { RemoteFile } from '@inkfield/core';
 import { useState } from 'react';
 import Button from '../components/Button';
 import FieldError from '../components/FieldError';
 import { useAppServices } from '../platform/ServicesContext';
-import type { RemoteFile } from '../platform/sharing';
 
 export default function DownloadButton({ file }: { file: RemoteFile }) {
   const { sharing } = useAppServices();

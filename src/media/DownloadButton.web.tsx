@@ -1,5 +1,5 @@
+import type { RemoteFile } from '@inkfield/core';
 import Button from '../components/Button';
-import type { RemoteFile } from '../platform/sharing';
 
 /** A plain link, which works on the record page without script. */
 export default function DownloadButton({ file }: { file: RemoteFile }) {

@@ -45,5 +45,5 @@ export interface MediaFiles {
   uploadChunk(upload: ChunkUpload): Promise<HttpReply>;
 }
 
-/** An upload fails after this long without progress or a reply. */
-export const UPLOAD_STALL_TIMEOUT_MS = 60_000;
+/** An upload fails after this long without progress or a reply. The server may take 2 minutes over a last chunk. */
+export const UPLOAD_STALL_TIMEOUT_MS = 130_000;

@@ -5,7 +5,7 @@ import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import type { Size } from '@inkfield/core';
 import { afterEach, jest } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -69,8 +69,8 @@ export async function touchCanvas(
 ): Promise<void> {
   const canvas = screen.getByLabelText(CANVAS_LABEL);
   const { width, height } = StyleSheet.flatten(
-    canvas.parent?.props.style as Size,
-  );
+    canvas.parent?.props.style as ViewStyle,
+  ) as Size;
   const touch = {
     identifier: 1,
     locationX: xRatio * width,

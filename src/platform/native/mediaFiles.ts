@@ -1,6 +1,7 @@
 import {
   CachesDirectoryPath,
   exists,
+  mkdir,
   read,
   stopUpload,
   unlink,
@@ -15,7 +16,17 @@ import {
   type HttpReply,
   type MediaFiles,
 } from '../mediaFiles';
-import { convertPathToUri, getMediaPath, getPosterPath } from './mediaPaths';
+import {
+  convertPathToUri,
+  getMediaPath,
+  getPosterPath,
+  MEDIA_DIRECTORY,
+} from './mediaPaths';
+
+/** Drafts are not backed up to iCloud, so their files are not either. */
+export function createMediaDirectory(): Promise<void> {
+  return mkdir(MEDIA_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+}
 
 /** `unlink` rejects for a missing path. */
 export async function deleteFile(path: string): Promise<void> {

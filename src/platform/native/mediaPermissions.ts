@@ -9,11 +9,11 @@ import { PermissionDeniedError } from '../capture';
 
 const DENIAL_MESSAGES = {
   camera:
-    'Inkfield may not use the camera. Allow it in your device’s settings, or pick from your library.',
+    'Access to the camera is turned off. Allow it in your device’s settings, or pick from your library.',
   microphone:
-    'Inkfield may not use the microphone. Allow it in your device’s settings, or pick from your library.',
+    'Access to the microphone is turned off. Allow it in your device’s settings, or pick from your library.',
   library:
-    'Inkfield may not open your library. To add photos and videos, allow access to your photos or the camera in your device’s settings.',
+    'Access to your library is turned off, so Inkfield cannot add your photos or videos. Allow it in your device’s settings.',
 };
 
 type Resource = keyof typeof DENIAL_MESSAGES;

@@ -1,4 +1,4 @@
-import { mkdir, readFile, stat, writeFile } from '@dr.pogodin/react-native-fs';
+import { readFile, stat, writeFile } from '@dr.pogodin/react-native-fs';
 import {
   assertMediaBytes,
   assertPhotoPixelCount,
@@ -19,8 +19,8 @@ import type { Drawing } from '../../drawing/strokes';
 import { PRINT_COLORS } from '../../theme';
 import { getImageMimeType, JPEG_QUALITY, type ImageKind } from '../capture';
 import type { LocalMedia } from '../mediaFiles';
-import { deleteFile } from './mediaFiles';
-import { getMediaPath, MEDIA_DIRECTORY } from './mediaPaths';
+import { createMediaDirectory, deleteFile } from './mediaFiles';
+import { getMediaPath } from './mediaPaths';
 
 /** Skia applies the EXIF orientation, and decodes the pixels only when they are drawn. */
 async function readImage(path: string): Promise<SkImage> {
@@ -84,7 +84,7 @@ async function writeImage(
   };
   const path = getMediaPath(media);
   const content = flattenDrawing(drawing, background, media.mimeType);
-  await mkdir(MEDIA_DIRECTORY);
+  await createMediaDirectory();
   try {
     await writeFile(path, content, 'base64');
   } catch (error) {

@@ -1,4 +1,4 @@
-import { mkdir, moveFile, stat } from '@dr.pogodin/react-native-fs';
+import { moveFile, stat } from '@dr.pogodin/react-native-fs';
 import {
   assertMediaBytes,
   assertVideoDuration,
@@ -9,12 +9,12 @@ import { uuid } from 'expo';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import type { Asset } from 'react-native-image-picker';
 import type { LocalMedia } from '../mediaFiles';
+import { createMediaDirectory } from './mediaFiles';
 import {
   convertPathToUri,
   convertUriToPath,
   getMediaPath,
   getPosterPath,
-  MEDIA_DIRECTORY,
 } from './mediaPaths';
 
 const POSTER_QUALITY = 0.6;
@@ -51,7 +51,7 @@ export async function storeVideo(
     height,
     durationSec,
   };
-  await mkdir(MEDIA_DIRECTORY);
+  await createMediaDirectory();
   await moveFile(path, getMediaPath(media));
   // A clip that this phone cannot decode is still a valid answer.
   return addPoster(media).catch(() => media);

@@ -10,20 +10,13 @@ import {
   requireMediaBlobs,
 } from './mediaStore';
 
-/** Without progress events the timeout covers a whole chunk. Browsers end a sync event after 3 minutes. */
-const SERVICE_WORKER_TIMEOUT_MS = 170_000;
-
-async function uploadChunk({
-  url,
-  headers,
+export async function createChunkBody({
   fields,
   media,
   byteOffset,
   byteLength,
   includePoster,
-  onProgress,
-}: ChunkUpload): Promise<HttpReply> {
-  const { default: axios } = await import('axios');
+}: ChunkUpload): Promise<FormData> {
   const { file, poster } = await requireMediaBlobs(media.id);
   const body = new FormData();
   Object.entries(fields).forEach(([name, value]) => body.append(name, value));
@@ -34,35 +27,37 @@ async function uploadChunk({
   if (includePoster && poster) {
     body.append('poster', poster);
   }
+  return body;
+}
 
-  // A service worker has only fetch, whose upload progress needs a streamed body and so HTTP/2.
-  const hasProgress = 'XMLHttpRequest' in globalThis;
-  const controller = new AbortController();
+/** Uses XMLHttpRequest directly: fetch reports no upload progress, and the fill page has not loaded axios. */
+async function uploadChunk(upload: ChunkUpload): Promise<HttpReply> {
+  const { url, headers, byteLength, onProgress } = upload;
+  const body = await createChunkBody(upload);
+  const request = new XMLHttpRequest();
   const startTimer = () =>
-    setTimeout(
-      () => controller.abort(),
-      hasProgress ? UPLOAD_STALL_TIMEOUT_MS : SERVICE_WORKER_TIMEOUT_MS,
-    );
+    setTimeout(() => request.abort(), UPLOAD_STALL_TIMEOUT_MS);
   let timer = startTimer();
-  try {
-    const { status, data } = await axios.post<string>(url, body, {
-      headers,
-      signal: controller.signal,
-      responseType: 'text',
-      validateStatus: null,
-      transitional: { forcedJSONParsing: false },
-      onUploadProgress: hasProgress
-        ? ({ loaded }) => {
-            clearTimeout(timer);
-            timer = startTimer();
-            onProgress(Math.min(loaded, byteLength));
-          }
-        : undefined,
-    });
-    return { status, bodyText: data };
-  } finally {
-    clearTimeout(timer);
-  }
+  return new Promise((resolve, reject) => {
+    request.upload.onprogress = ({ loaded }) => {
+      clearTimeout(timer);
+      timer = startTimer();
+      onProgress(Math.min(loaded, byteLength));
+    };
+    request.onloadend = () => {
+      clearTimeout(timer);
+      if (request.status) {
+        resolve({ status: request.status, bodyText: request.responseText });
+      } else {
+        reject(new Error(`Upload to ${url} ended without a status`));
+      }
+    };
+    request.open('POST', url);
+    Object.entries(headers).forEach(([name, value]) =>
+      request.setRequestHeader(name, value),
+    );
+    request.send(body);
+  });
 }
 
 export const mediaFiles: MediaFiles = {

@@ -31,7 +31,10 @@ async function readVideoMetadata(file: Blob): Promise<VideoMetadata | null> {
     return (
       track && {
         mimeType: (await input.getFormat()).mimeType,
-        durationSec: await input.computeDuration(),
+        // A clip that was cut from a longer one need not start at 0.
+        durationSec:
+          (await input.computeDuration()) -
+          Math.max(0, await input.getFirstTimestamp()),
         width: await track.getDisplayWidth(),
         height: await track.getDisplayHeight(),
       }

@@ -1,5 +1,5 @@
 import { formatNumber, parseNumber } from '@inkfield/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 test.each([
   ['1,5', 'de-DE', 1.5],

@@ -1,21 +1,32 @@
-import { boolean, mixed, number, string, type StringSchema } from 'yup';
+import {
+  boolean,
+  mixed,
+  number,
+  string,
+  type Schema,
+  type StringSchema,
+} from 'yup';
 import { isCalendarDate } from '../calendarDate';
 import { isUuid } from '../identifiers';
 import { normalizeText, validateTextLength } from '../text';
 
-// Coercion is off: a value of another JSON type is an error, and is never converted.
-export const stringField = string()
-  .clone({ coerce: false })
-  .typeError('${path} must be a string.');
+/** Makes a value of another JSON type an error. Unlike `strict()`, it keeps our own transforms. */
+function disableCoercion<Field extends Schema>(field: Field): Field {
+  field.spec.coerce = false;
+  return field;
+}
 
-export const booleanField = boolean()
-  .clone({ coerce: false })
-  .typeError('${path} must be true or false.');
+export const stringField = disableCoercion(string()).typeError(
+  '${path} must be a string.',
+);
+
+export const booleanField = disableCoercion(boolean()).typeError(
+  '${path} must be true or false.',
+);
 
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
 
-export const versionField = number()
-  .clone({ coerce: false })
+export const versionField = disableCoercion(number())
   .typeError('${path} must be a number.')
   .integer()
   .min(1)

@@ -87,6 +87,7 @@ export async function publishTemplate(
 
 export interface StartedResponse {
   id: string;
+  responseToken: string;
   /** Sends the response token with each call. */
   client: AxiosInstance;
 }
@@ -99,8 +100,8 @@ export async function startResponse(
 ): Promise<StartedResponse> {
   const id = randomUUID();
   const client = createClient(server, token);
-  client.defaults.headers.common['X-Response-Token'] =
-    randomBytes(16).toString('hex');
+  const responseToken = randomBytes(16).toString('hex');
+  client.defaults.headers.common['X-Response-Token'] = responseToken;
   unwrapReply(
     await client.post('/responses', {
       id,
@@ -109,7 +110,7 @@ export async function startResponse(
       startedAt: new Date().toISOString(),
     }),
   );
-  return { id, client };
+  return { id, responseToken, client };
 }
 
 /** Creates and submits a guest's response, and returns its ID. */

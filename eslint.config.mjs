@@ -22,7 +22,7 @@ const UNSHIPPED_DIRECTORIES = [
 function restrictImports(
   files,
   directories,
-  packagePattern = '@inkfield/server',
+  packagePattern = '@inkfield\\x2Fserver',
 ) {
   const directoryPattern = [...directories, ...UNSHIPPED_DIRECTORIES].join('|');
   const regex = `^(?:(?:\\.\\.?\\x2F)+(?:${directoryPattern})\\x2F|${packagePattern})`;
@@ -94,5 +94,17 @@ export default defineConfig(
   ),
   restrictImports(['server/**'], ['src', 'web'], 'react'),
   restrictImports(['web/**'], ['server']),
+  {
+    files: ['core/**', 'src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'fromAsync', 'formatToParts'].map(property => ({
+          property,
+          message: 'Hermes lacks it; see docs/phone.md.',
+        })),
+      ],
+    },
+  },
   prettier,
 );

@@ -84,8 +84,14 @@ const configSchema = object({
     LIMITS.responsesPerMinutePerAddress,
   ),
   RATE_LIMIT_MULTIPLIER: positiveIntegerSetting.default(1),
-  APPLE_TEAM_ID: string(),
-  ANDROID_CERTIFICATE_FINGERPRINTS: string(),
+  APPLE_TEAM_ID: string().matches(
+    /^[A-Z0-9]{10}$/,
+    '${path} must be ten capital letters and digits',
+  ),
+  ANDROID_CERTIFICATE_FINGERPRINTS: string().matches(
+    /^(?:(?:[0-9A-F]{2}:){31}[0-9A-F]{2}(?:\s*,\s*\b|$))+$/i,
+    '${path} must be SHA-256 fingerprints separated by commas',
+  ),
 });
 
 export function parseServerConfig(

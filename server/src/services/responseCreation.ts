@@ -59,12 +59,18 @@ export async function createResponse(
       'Another response already has this ID.',
     );
   }
+  const template = await database.Template.findOne({ where: selector });
   if (isViaLink) {
-    assertLinkIsOpen(await database.Template.findOne({ where: selector }));
+    assertLinkIsOpen(template);
   }
-  throw createFieldError(
-    'templateVersion',
-    `This form has no version ${templateVersion}.`,
+  if (template && template.version < templateVersion) {
+    throw createFieldError(
+      'templateVersion',
+      `This form has no version ${templateVersion}.`,
+    );
+  }
+  throw createUnavailableError(
+    new Error(`Template changed during the insert of response id=${id}`),
   );
 }
 

@@ -17,8 +17,8 @@ export default function Badge({ count }: { count: number }) {
 const useStyles = defineStyles(palette => ({
   badge: {
     position: 'absolute',
-    top: 0,
-    right: SPACING.xs,
+    top: SPACING.xs,
+    left: '55%',
     minWidth: 18,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.chip,

@@ -33,7 +33,6 @@ export default function NavigationItem({
           name={icon}
           color={isActive ? 'onPrimaryContainer' : 'onSurfaceVariant'}
         />
-        <Badge count={badgeCount} />
       </View>
       <AppText
         variant="label"
@@ -41,6 +40,7 @@ export default function NavigationItem({
       >
         {label}
       </AppText>
+      <Badge count={badgeCount} />
     </Touchable>
   );
 }

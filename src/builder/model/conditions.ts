@@ -41,11 +41,14 @@ export function adaptCondition(
     valueKind === getConditionValueKind({ type: sourceType }) &&
     (valueKind !== 'option' ||
       source.options.some(({ key }) => key === optionKey));
+  if (
+    !canBeConditionSource(source) ||
+    (!hasValue && operator !== 'isAnswered')
+  ) {
+    return null;
+  }
   if (hasValue && sourceType === source.type) {
     return condition;
-  }
-  if (!hasValue && operator !== 'isAnswered') {
-    return null;
   }
   // The default operator of each choice type means "this option was chosen".
   const adaptedOperator =

@@ -12,7 +12,9 @@ const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const QUOTED_PATTERN = /^["“„«]([^"“”«»]+)["”“»][,;]?$/;
 /** "# of keys" is a label, not a heading. */
 const HEADING_PATTERN = /^#{1,6}\s+(?!of\b)/;
-const RULE_PATTERN = /^[-_=*–—•\s]{3,}$|^[•◦▪●*]$/;
+/** A horizontal rule, a bullet without text, or a Markdown code fence. */
+const DECORATION_PATTERN = /^(?:[-_=–—\s]{3,}|[•◦▪●]|```\w*)$/;
+const BOLD_PATTERN = /\*\*([^*]+)\*\*/g;
 
 // No marker matches a signed number, a decimal, a range or an initial: -5, 1.5 m, 1-2 years, J. Doe.
 const MARKER_PATTERNS = [
@@ -40,13 +42,15 @@ function splitRows(text: string): string[] {
     .trim()
     .matchAll(CELL_PATTERN)) {
     const cell = quotedCell?.replaceAll('""', '"') ?? plainCell;
-    cells.push(normalizeText(cell).replace(/\s+/g, ' '));
+    cells.push(
+      normalizeText(cell).replace(BOLD_PATTERN, '$1').replace(/\s+/g, ' '),
+    );
     if (delimiter !== '\t') {
       rows.push(cells.filter(Boolean).join('\t'));
       cells = [];
     }
   }
-  return rows.filter(row => row && !RULE_PATTERN.test(row));
+  return rows.filter(row => row && !DECORATION_PATTERN.test(row));
 }
 
 function listMarkerPatterns(rows: readonly string[]): RegExp[] {

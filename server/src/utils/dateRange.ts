@@ -52,7 +52,7 @@ export const dateRangeQuerySchema = object({
     }),
 );
 
-function getOffsetMs(timeMs: number, timeZone: string): number {
+export function getOffsetMs(timeMs: number, timeZone: string): number {
   const [, sign, hours = 0, minutes = 0, seconds = 0] =
     /GMT([+-])(\d\d):(\d\d)(?::(\d\d))?/.exec(
       offsetFormatters.memo(timeZone).format(timeMs),

@@ -17,14 +17,14 @@ interface PenPickerProps {
 
 export default function PenPicker({ color, onChange }: PenPickerProps) {
   const styles = useStyles();
-  const groupName = useId();
+  const groupId = useId();
   return (
     <View role="radiogroup" aria-label="Pen colour" style={styles.group}>
       {Object.entries(PEN_COLORS).map(([name, penColor]) => (
         <SelectionControl
           key={name}
           role="radio"
-          groupName={groupName}
+          groupName={groupId}
           label={name}
           isChecked={penColor === color}
           onToggle={() => onChange(penColor)}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import AppText from '../components/AppText';
 import ConfirmDialog from '../components/ConfirmDialog';
 import IconButton from '../components/IconButton';
@@ -17,6 +17,8 @@ import EditorModal from './EditorModal';
 
 /** Below this height a landscape phone has room for only one bar. */
 const SINGLE_BAR_MAX_HEIGHT = 500;
+/** Dismissing an iOS modal that still presents another dismisses only the other, and leaves the app covered. */
+const NESTED_DISMISSAL_MS = Platform.OS === 'ios' ? 200 : 0;
 
 interface EditorDialogProps {
   title: string;
@@ -77,6 +79,12 @@ export default function EditorDialog(props: EditorDialogProps) {
   const isWide = useIsWide();
   const [isConfirming, setIsConfirming] = useState(false);
   const requestClose = unsavedWorkName ? () => setIsConfirming(true) : onClose;
+
+  function discardWork(): void {
+    setIsConfirming(false);
+    setTimeout(onClose, NESTED_DISMISSAL_MS);
+  }
+
   return (
     <EditorModal
       title={title}
@@ -95,7 +103,7 @@ export default function EditorDialog(props: EditorDialogProps) {
           confirmLabel="Discard"
           cancelLabel="Keep it"
           isDestructive
-          onConfirm={onClose}
+          onConfirm={discardWork}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,9 +1,10 @@
-import { InvalidMediaError, LIMITS } from '@inkfield/core';
+import { InvalidMediaError, LIMITS, MEGABYTE } from '@inkfield/core';
 import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
   type Asset,
+  type CameraOptions,
   type ImageLibraryOptions,
   type ImagePickerResponse,
   type OptionsCommon,
@@ -31,6 +32,24 @@ const PICKER_OPTIONS = {
   quality: 0.9,
   assetRepresentationMode: 'compatible',
 } satisfies Partial<OptionsCommon>;
+
+/** A typical upper rate of a phone camera's 1080p recording. */
+const HIGH_QUALITY_BYTES_PER_SEC = 2.5 * MEGABYTE;
+
+/**
+ * Two minutes in high quality would exceed the size limit and be refused after the fact.
+ * iOS has a medium quality. Android's only other one is meant for MMS, so it stops earlier.
+ */
+function getRecordingOptions(): Partial<CameraOptions> {
+  return Platform.OS === 'ios'
+    ? { videoQuality: 'medium', durationLimit: LIMITS.videoDurationSec }
+    : {
+        videoQuality: 'high',
+        durationLimit: Math.floor(
+          LIMITS.videoBytes / HIGH_QUALITY_BYTES_PER_SEC,
+        ),
+      };
+}
 
 /** `uri` names the picker's copy in the cache directory, also for Android's content URIs. */
 type FileAsset = Asset & { uri: string };
@@ -86,8 +105,8 @@ export const capture: Capture = {
     }
     const response = await launchCamera({
       ...PICKER_OPTIONS,
+      ...getRecordingOptions(),
       mediaType: kind,
-      durationLimit: LIMITS.videoDurationSec,
       presentationStyle: 'fullScreen',
     });
     return listAssets(response).map(asset => createPickedFile(kind, asset));

@@ -128,19 +128,12 @@ describe('visibility', () => {
     ).toEqual({ answers: [sourceAnswer], errors: [] });
   });
 
-  test('a record distinguishes hidden questions from skipped ones', () => {
+  test('a record omits hidden questions and marks skipped ones', () => {
     expect(
       listRecordEntries({ questions, answers: [sourceAnswer] }).map(
         entry => entry.placeholder,
       ),
-    ).toEqual([
-      null,
-      null,
-      'Not applicable',
-      null,
-      'Not applicable',
-      'Not answered',
-    ]);
+    ).toEqual([null, null, 'Not answered']);
   });
 });
 

@@ -87,25 +87,20 @@ export interface RecordEntry {
   placeholder: string | null;
 }
 
-/** Returns every question of a record with its answers. */
+/** Returns every question that the responder was shown, with its answers. */
 export function listRecordEntries(
   record: Pick<ResponseRecord, 'questions' | 'answers'>,
 ): RecordEntry[] {
   const answersByQuestionId = groupAnswers(record.answers);
-  const visibleQuestions = new Set(
-    listVisibleQuestions(record.questions, answersByQuestionId),
+  return listVisibleQuestions(record.questions, answersByQuestionId).map(
+    question => {
+      const answers = answersByQuestionId[question.id] ?? [];
+      const isUnanswered = answers.length === 0 && question.type !== 'section';
+      return {
+        question,
+        answers,
+        placeholder: isUnanswered ? 'Not answered' : null,
+      };
+    },
   );
-  return record.questions.map(question => {
-    const answers = answersByQuestionId[question.id] ?? [];
-    const placeholder = visibleQuestions.has(question)
-      ? 'Not answered'
-      : 'Not applicable';
-    const needsPlaceholder =
-      answers.length === 0 && question.type !== 'section';
-    return {
-      question,
-      answers,
-      placeholder: needsPlaceholder ? placeholder : null,
-    };
-  });
 }

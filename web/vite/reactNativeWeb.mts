@@ -44,6 +44,11 @@ export function reactNativeWeb(): PluginOption {
     createWorkletsPlugin(),
     {
       name: 'react-native-web',
+      // The dev server serves only `client` and `ssr`; the other environments exist to be built.
+      configEnvironment: name =>
+        name === 'client' || name === 'ssr'
+          ? null
+          : { optimizeDeps: { noDiscovery: true } },
       config(_config, { mode }): UserConfig {
         const define = {
           __DEV__: String(mode !== 'production'),

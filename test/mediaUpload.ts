@@ -12,6 +12,7 @@ type FixtureName =
   | 'hevc-gps.mov'
   | 'browser.webm'
   | 'browser.mp4'
+  | '10-seconds.mp4'
   | '121-seconds.mp4'
   | 'photo.heic';
 

@@ -4,6 +4,7 @@ import type { DayCount } from '@inkfield/core';
 export const PLOT_HEIGHT = 144;
 
 const MIN_BAR_HEIGHT = 1.5;
+const MIN_BAR_SHARE_OF_PLOT = 0.003;
 const MAX_BAR_SHARE_OF_PLOT = 0.08;
 /** With more days, the gaps between bars would be narrower than a pixel on a phone. */
 const MAX_SEPARATED_DAY_COUNT = 100;
@@ -15,7 +16,7 @@ export function createBarsPath(
 ): string {
   const barWidth =
     days.length > MAX_SEPARATED_DAY_COUNT
-      ? 1
+      ? Math.max(1, MIN_BAR_SHARE_OF_PLOT * days.length)
       : Math.min(0.75, MAX_BAR_SHARE_OF_PLOT * days.length);
   return days
     .map((day, index) => {

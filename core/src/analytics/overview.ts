@@ -12,7 +12,7 @@ import type { Analytics, DayCount } from '../types/analytics';
 
 export const DAILY_CHART_TITLE = 'Responses per day';
 
-export interface KeyFigure extends LabeledValue {
+interface KeyFigure extends LabeledValue {
   /** Names the base of `value`. */
   detail: string;
 }
@@ -65,7 +65,7 @@ export function describeDay(
   return `${formatCount(responseCount, 'response', displayLocale)} on ${formatCalendarDate(date, displayLocale)}`;
 }
 
-export interface DailyChart {
+interface DailyChart {
   /** The top of the count axis. */
   axisMaximum: number;
   /** Evenly spaced, from the top of the axis to 0. */

@@ -63,8 +63,8 @@ function summarizeStatistics({
   return {
     answerCount,
     mean: mean ? Number(mean) : undefined,
-    min: min ?? undefined,
-    max: max ?? undefined,
+    min,
+    max,
   };
 }
 
@@ -92,5 +92,8 @@ export const SUMMARIZERS: Record<
     ),
   }),
   texts: ({ answerCount }) => ({ answerCount }),
-  thumbnails: ({ answerCount, mediaCount }) => ({ answerCount, mediaCount }),
+  thumbnails: ({ answerCount, mediaCount = 0 }) => ({
+    answerCount,
+    mediaCount,
+  }),
 };

@@ -70,12 +70,12 @@ export function getScopeCondition(
     return timeCondition;
   }
   // `IS TRUE` and the array's fixed row estimate make PostgreSQL hash the IDs once per statement.
-  // As a join, it can choose a loop that reads every answer of a response for each question.
+  // As a join with a low estimate, it would read each response's answers from the table.
   const responseIdColumn = tableName === 'responses' ? 'id' : '"responseId"';
-  return `${timeCondition} AND (${responseIdColumn} IN (SELECT unnest(ARRAY(
-    SELECT "responseId" FROM answers
+  return `${timeCondition} AND (${responseIdColumn} IN (
+    SELECT unnest(array_agg("responseId")) FROM answers
     WHERE "questionId" = $filterQuestionId AND ${timeCondition} AND ${answerCondition}
-  )))) IS TRUE`;
+  )) IS TRUE`;
 }
 
 /** Runs `readScope` in one snapshot, so that its figures agree while responses arrive. */

@@ -27,7 +27,7 @@
 // One curve draws all days, so years of them stay small and quick.
 #let render-day-bars(chart) = {
   let day-width = 100% / chart.counts.len()
-  let bar-width = if chart.counts.len() > 150 { day-width } else { calc.min(day-width * 0.75, 8%) }
+  let bar-width = if chart.counts.len() > 150 { calc.max(day-width, 0.2%) } else { calc.min(day-width * 0.75, 8%) }
   let segments = for (index, count) in chart.counts.enumerate() {
     let start = day-width * index + (day-width - bar-width) / 2
     let bar-top = 100% - 100% * count / chart.axisMaximum

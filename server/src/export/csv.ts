@@ -1,22 +1,27 @@
-import { stringify } from 'csv-stringify/sync';
-
 export type Cell = string | number | undefined;
 
 /** Without it, Excel reads UTF-8 as the system's legacy encoding. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
+/** OWASP's list of the first characters that make a spreadsheet evaluate a cell. */
+const FORMULA_PATTERN = /^[=+\-@\t\r\n＝＋－＠]/;
+
+// csv-stringify takes three times as long as this, which was a quarter of an export's time.
+function quoteText(text: string): string {
+  const escapedText = text.includes('"') ? text.replaceAll('"', '""') : text;
+  return FORMULA_PATTERN.test(text) ? `"'${escapedText}"` : `"${escapedText}"`;
+}
+
 /** Returns a function that writes rows as Excel reads them in `locale`: with semicolons where numbers have a decimal comma. */
 export function createCsvFormatter(locale = 'en'): (rows: Cell[][]) => string {
   const hasDecimalComma = (1.5).toLocaleString(locale).includes(',');
+  const delimiter = hasDecimalComma ? ';' : ',';
+  const formatCell = (cell: Cell): Cell => {
+    if (typeof cell === 'string') {
+      return quoteText(cell);
+    }
+    return hasDecimalComma ? cell?.toString().replace('.', ',') : cell;
+  };
   return rows =>
-    stringify(rows, {
-      delimiter: hasDecimalComma ? ';' : ',',
-      record_delimiter: 'windows',
-      quoted_string: true,
-      escape_formulas: true,
-      cast: {
-        number: value =>
-          hasDecimalComma ? String(value).replace('.', ',') : String(value),
-      },
-    });
+    rows.map(cells => `${cells.map(formatCell).join(delimiter)}\r\n`).join('');
 }

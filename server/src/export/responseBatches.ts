@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { ResponseFilter } from '@inkfield/core';
 import type { AppContext } from '../context';
 import {
@@ -9,6 +10,8 @@ const PAGE_SIZE = 1000;
 /** Bounds the memory of a batch, whether a response has 5,000 answers or very long ones. */
 const MAX_BATCH_BYTES = 250_000;
 const ESTIMATED_ANSWER_BYTES = 60;
+/** PostgreSQL reads the next batches while this process formats one. */
+const CONCURRENT_BATCH_COUNT = 2;
 
 /** A tuple, because building and parsing JSON keys would dominate an export's time. */
 export type ExportedAnswer = [
@@ -17,7 +20,7 @@ export type ExportedAnswer = [
   choiceValues: string[] | null,
   numberValue: number | null,
   dateValue: string | null,
-  fileKey: string | null,
+  file: [fileKey: string, bytes: number] | null,
 ];
 
 type PagedResponse = SummaryColumns & {
@@ -37,7 +40,7 @@ async function loadAnswers(
   const rows = await database.queryRows<{ answers: ExportedAnswer[] }>(
     `SELECT to_json(ARRAY(
        SELECT json_build_array("questionId", "textValue", "choiceValues", "numberValue", "dateValue",
-                CASE WHEN "mediaId" IS NOT NULL THEN (SELECT "fileKey" FROM media WHERE id = "mediaId") END)
+                CASE WHEN "mediaId" IS NOT NULL THEN (SELECT json_build_array("fileKey", bytes) FROM media WHERE id = "mediaId") END)
        FROM answers WHERE "responseId" = r.id ORDER BY "order"
      )) AS answers
      FROM unnest($ids::uuid[]) WITH ORDINALITY r(id, index) ORDER BY index`,
@@ -49,13 +52,12 @@ async function loadAnswers(
   }));
 }
 
-/** Yields the responses that match `filter`, newest first. No connection is held between batches. */
-export async function* readResponseBatches(
+async function* generateBatches(
   context: AppContext,
   templateId: string,
   filter: ResponseFilter,
   questionCount: number,
-): AsyncGenerator<ExportedResponse[]> {
+): AsyncGenerator<PagedResponse[]> {
   let cursor: string | undefined;
   do {
     const { items, nextCursor } = await queryResponsePage<PagedResponse>(
@@ -70,11 +72,25 @@ export async function* readResponseBatches(
       batch.push(response);
       batchBytes += response.textBytes + questionCount * ESTIMATED_ANSWER_BYTES;
       if (batchBytes >= MAX_BATCH_BYTES || response === items.at(-1)) {
-        yield await loadAnswers(context, batch);
+        yield batch;
         batch = [];
         batchBytes = 0;
       }
     }
     cursor = nextCursor ?? undefined;
   } while (cursor);
+}
+
+/** Returns the responses that match `filter`, newest first. No connection is held between batches. */
+export function readResponseBatches(
+  context: AppContext,
+  templateId: string,
+  filter: ResponseFilter,
+  questionCount: number,
+): AsyncIterable<ExportedResponse[]> {
+  return Readable.from(
+    generateBatches(context, templateId, filter, questionCount),
+  ).map((batch: PagedResponse[]) => loadAnswers(context, batch), {
+    concurrency: CONCURRENT_BATCH_COUNT,
+  });
 }

@@ -8,11 +8,13 @@ import { sanitizeNamePart } from '../services/downloads';
 import type { QuestionColumn } from './columns';
 import type { Cell } from './csv';
 import type { ExportedAnswer, ExportedResponse } from './responseBatches';
+import { createTimeFormatter } from './timeFormatter';
 
 export interface MediaFile {
   /** The file's path in the archive, which is also its text in the table. */
   archivePath: string;
   fileKey: string;
+  bytes: number;
 }
 
 export interface TableRow {
@@ -50,17 +52,12 @@ function formatAnswer(
   );
 }
 
-/** Lays out responses as rows. The files of a question, and their captions, take one line each in their cell. */
+/** Lays out responses as rows. A question's files take a line each in its cell, and a caption starts with its file's number. */
 export function createTable(
   columns: readonly QuestionColumn[],
   timeZone: string,
 ): Table {
-  // Swedish formats a time as `YYYY-MM-DD HH:mm:ss`, which spreadsheets parse in every locale.
-  const timeFormatter = new Intl.DateTimeFormat('sv-SE', {
-    dateStyle: 'short',
-    timeStyle: 'medium',
-    timeZone,
-  });
+  const formatTime = createTimeFormatter(timeZone);
   const headers = [
     'Response ID',
     'Submitted by',
@@ -83,22 +80,23 @@ export function createTable(
     const cells: Cell[] = [
       response.id,
       formatRespondent(response.respondentName),
-      timeFormatter.format(response.startedAt),
+      formatTime(response.startedAt),
       response.clientSubmittedAt
-        ? timeFormatter.format(response.clientSubmittedAt)
+        ? formatTime(response.clientSubmittedAt)
         : undefined,
-      timeFormatter.format(response.submittedAt),
+      formatTime(response.submittedAt),
     ];
     cells.length = headers.length;
     const files: MediaFile[] = [];
     let fileNumber = 0;
     const appendLine = (cellIndex: number, line: string): void => {
-      cells[cellIndex] =
-        fileNumber === 1 ? line : `${cells[cellIndex]}\n${line}`;
+      cells[cellIndex] = cells[cellIndex]
+        ? `${cells[cellIndex]}\n${line}`
+        : line;
     };
 
     for (const answer of answers) {
-      const [questionId, textValue, , , , fileKey] = answer;
+      const [questionId, textValue, , , , file] = answer;
       const layout = layoutsByQuestionId.get(questionId);
       if (!layout) {
         throw new Error(
@@ -106,16 +104,17 @@ export function createTable(
         );
       }
       const { question, cellIndex, fileStem, hasCaptions } = layout;
-      if (!fileKey) {
+      if (!file) {
         cells[cellIndex] = formatAnswer(question, answer);
         continue;
       }
+      const [fileKey, bytes] = file;
       fileNumber = cells[cellIndex] ? fileNumber + 1 : 1;
       const archivePath = `media/${response.id}/${fileStem} - ${fileNumber}${path.extname(fileKey)}`;
-      files.push({ archivePath, fileKey });
+      files.push({ archivePath, fileKey, bytes });
       appendLine(cellIndex, archivePath);
-      if (hasCaptions) {
-        appendLine(cellIndex + 1, textValue?.replaceAll('\n', ' ') ?? '');
+      if (hasCaptions && textValue) {
+        appendLine(cellIndex + 1, `${fileNumber}: ${textValue}`);
       }
     }
     return { cells, files };

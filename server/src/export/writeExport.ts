@@ -99,10 +99,12 @@ async function* generateZipEntries(
 
   for await (const { text, files } of chunks) {
     await spoolText(CSV_ENTRY_NAME, text);
-    for (const { archivePath, fileKey } of files) {
+    for (const { archivePath, fileKey, bytes } of files) {
+      // With its range, a small file is read into one buffer of its own size.
+      const range = { start: 0, end: bytes - 1 };
       // A response can be deleted while a long export runs.
       const content = await mediaStorage
-        .readObject(fileKey)
+        .readObject(fileKey, range)
         .catch((error: unknown) => {
           if (!(error instanceof ObjectNotFoundError)) {
             throw error;

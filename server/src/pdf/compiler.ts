@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Size } from '@inkfield/core';
+import { MEGABYTE, type Size } from '@inkfield/core';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import {
   createDecoder,
@@ -16,15 +16,33 @@ const FONT_PACKAGES = [
   'noto-sans-hebrew',
   'noto-sans-devanagari',
   'noto-sans-thai',
+  'noto-sans-bengali',
+  'noto-sans-tamil',
+  'noto-sans-telugu',
+  'noto-sans-gujarati',
+  'noto-sans-gurmukhi',
+  'noto-sans-kannada',
+  'noto-sans-malayalam',
+  'noto-sans-sinhala',
+  'noto-sans-khmer',
+  'noto-sans-lao',
+  'noto-sans-myanmar',
+  'noto-sans-ethiopic',
+  'noto-sans-armenian',
+  'noto-sans-georgian',
   'noto-sans-sc',
   'noto-sans-jp',
   'noto-sans-kr',
   'noto-emoji',
+  'noto-sans-symbols-2',
 ];
 const FONT_WEIGHT_DIRECTORIES = ['400Regular', '600SemiBold'];
 
 /** About 250 dots per inch at the widest that a photo is printed. */
 const IMAGE_LONG_SIDE_PX = 1280;
+/** Reducing a photo takes longer than typesetting a page, so a document within these totals keeps its originals. */
+const MAX_UNCHANGED_IMAGE_COUNT = 8;
+const MAX_UNCHANGED_IMAGE_BYTES = 5 * MEGABYTE;
 
 const compiler = NodeCompiler.create({
   workspace: TEMPLATE_DIRECTORY,
@@ -53,16 +71,24 @@ export interface CompileInput {
 
 async function readPrintImage(
   imagePath: string,
+  imageCount: number,
 ): Promise<{ data: Buffer; info: Size }> {
   const content = await readFile(imagePath);
   const size = await readImageMetadata(content);
-  if (Math.max(size.width, size.height) <= IMAGE_LONG_SIDE_PX) {
+  const isEmbeddedUnchanged =
+    Math.max(size.width, size.height) <= IMAGE_LONG_SIDE_PX ||
+    (imageCount <= MAX_UNCHANGED_IMAGE_COUNT &&
+      content.length <= MAX_UNCHANGED_IMAGE_BYTES / imageCount);
+  if (isEmbeddedUnchanged) {
     return { data: content, info: size };
   }
   // Chroma subsampling would blur the coloured strokes of a drawing.
   return createDecoder(content)
-    .resize(IMAGE_LONG_SIDE_PX, IMAGE_LONG_SIDE_PX, { fit: 'inside' })
-    .jpeg({ force: false, chromaSubsampling: '4:4:4' })
+    .resize(IMAGE_LONG_SIDE_PX, IMAGE_LONG_SIDE_PX, {
+      fit: 'inside',
+      kernel: 'cubic',
+    })
+    .jpeg({ force: false, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer({ resolveWithObject: true });
 }
 
@@ -74,8 +100,9 @@ export async function compilePdf({
 }: CompileInput): Promise<Buffer> {
   try {
     const aspectRatios: Record<string, number> = {};
-    for (const [name, imagePath] of Object.entries(imagePaths)) {
-      const { data, info } = await readPrintImage(imagePath);
+    const images = Object.entries(imagePaths);
+    for (const [name, imagePath] of images) {
+      const { data, info } = await readPrintImage(imagePath, images.length);
       compiler.mapShadow(path.join(TEMPLATE_DIRECTORY, 'images', name), data);
       aspectRatios[name] = info.width / info.height;
     }

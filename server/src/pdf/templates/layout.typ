@@ -21,7 +21,7 @@
 #let render-image(name, max-height: 60mm, alt: none, stroke: 0.5pt + colors.divider) = layout(container => {
   let aspect-ratio = input.aspectRatios.at(name)
   let width = calc.min(container.width, max-height * aspect-ratio)
-  block(stroke: stroke, image("images/" + name, width: width, height: width / aspect-ratio, alt: alt))
+  block(stroke: stroke, outset: 0.25pt, image("images/" + name, width: width, height: width / aspect-ratio, alt: alt))
 })
 
 // `facts` is an array of (label, value), shown side by side.
@@ -35,6 +35,7 @@
   grid(
     columns: (1fr,) * if facts.len() == 4 { 2 } else { calc.min(facts.len(), 3) },
     gutter: 12pt,
+    align: left,
     ..facts.map(fact => {
       text(size: 8pt, fill: colors.muted, par(fact.label))
       text(size: 9.5pt, weight: 600, render-text(join-lines(fact.value)))
@@ -53,6 +54,7 @@
     footer: text(size: 8pt, fill: colors.muted, grid(
       columns: (1fr, auto),
       gutter: 16pt,
+      align: left,
       render-text(title),
       context [Page #counter(page).display("1 of 1", both: true)],
     )),

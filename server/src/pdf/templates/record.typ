@@ -9,7 +9,7 @@
 
 #let render-label(entry) = {
   let fill = if entry.placeholder == none { colors.text } else { colors.muted }
-  text(size: 9.5pt, weight: 600, fill: fill, render-text(entry.label))
+  text(weight: 600, fill: fill, render-text(entry.label))
   render-hint(entry.helpText)
 }
 
@@ -17,7 +17,7 @@
   if has-image(figure.imageName) {
     render-image(figure.imageName, max-height: max-height, alt: figure.caption)
   }
-  render-hint(join-lines(figure.caption))
+  align(left, render-hint(join-lines(figure.caption)))
 })
 
 // Figures of these kinds sit beside their label; any other kind gets the page's width.
@@ -26,7 +26,7 @@
 
 #let render-answer(entry) = {
   if entry.placeholder != none {
-    text(size: 9.5pt, fill: colors.muted, [— #entry.placeholder])
+    text(fill: colors.muted, skew(ax: -11deg, entry.placeholder))
   } else if entry.lines.len() == 1 {
     render-text(entry.lines.first())
   } else if entry.lines.len() > 1 {
@@ -64,8 +64,9 @@
     block(sticky: true, width: 100%, spacing: 9pt, render-label(entry))
     render-answer(entry)
   }
-  block(spacing: 9pt, line(length: 100%, stroke: 0.5pt + colors.divider))
 }
+
+#let divider = block(spacing: 9pt, line(length: 100%, stroke: 0.5pt + colors.divider))
 
 #let render-section(entry) = {
   heading(level: 2, render-text(join-lines(entry.label)))
@@ -79,6 +80,11 @@
   text(fill: colors.muted, render-text(data.description))
 }
 #render-facts(data.metadata)
-#for entry in data.entries {
-  if entry.isSection { render-section(entry) } else { render-question(entry) }
+#for (index, entry) in data.entries.enumerate() {
+  if entry.isSection {
+    render-section(entry)
+  } else {
+    if index > 0 and not data.entries.at(index - 1).isSection { divider }
+    render-question(entry)
+  }
 }

@@ -8,6 +8,21 @@
   "Noto Sans Thai",
   ..han-regions.pos().map(region => "Noto Sans " + region),
   "Noto Emoji",
+  "Noto Sans Bengali",
+  "Noto Sans Tamil",
+  "Noto Sans Telugu",
+  "Noto Sans Gujarati",
+  "Noto Sans Gurmukhi",
+  "Noto Sans Kannada",
+  "Noto Sans Malayalam",
+  "Noto Sans Sinhala",
+  "Noto Sans Khmer",
+  "Noto Sans Lao",
+  "Noto Sans Myanmar",
+  "Noto Sans Ethiopic",
+  "Noto Sans Armenian",
+  "Noto Sans Georgian",
+  "Noto Sans Symbols 2",
 )
 #let default-fonts = list-fonts("SC", "JP", "KR")
 
@@ -15,20 +30,23 @@
 #let kana-pattern = regex("[\p{Hiragana}\p{Katakana}]")
 #let hangul-pattern = regex("\p{Hangul}")
 #let non-ascii-pattern = regex("[^\x00-\x7F]")
-#let long-word-pattern = regex("[^ \p{Han}\p{Hiragana}\p{Katakana}\p{Thai}]{26,}")
+// Typst finds line breaks itself in Chinese, Japanese, Khmer, Lao and Burmese, and in Thai that has vowels.
+#let long-word-pattern = regex("[^ \p{Han}\p{Hiragana}\p{Katakana}\p{Khmer}\p{Lao}\p{Myanmar}\x{0E30}-\x{0E44}]{26,}")
 #let line-breaks-pattern = regex("\s*\n\s*")
 
 #let join-lines(string) = string.replace(line-breaks-pattern, " ")
 
-// Typst lets a long word overflow the page. Zero-width spacing allows a break and adds no character to copied text.
+// Typst lets a long word overflow the page. A line can break between two empty boxes, which add nothing
+// to copied text; but they can reorder right-to-left text, where a zero-width space does not.
 #let break-long-words(string) = {
+  let break-opportunity = if string.contains(rtl-pattern) { "\u{200B}" } else { box() + box() }
   let offset = 0
   for word in string.matches(long-word-pattern) {
-    [#string.slice(offset, word.start)]
-    word.text.clusters().chunks(4).map(chunk => [#chunk.join()]).join(h(0pt))
+    string.slice(offset, word.start)
+    word.text.clusters().chunks(6).map(array.join).join(break-opportunity)
     offset = word.end
   }
-  [#string.slice(offset)]
+  string.slice(offset)
 }
 
 // Gives `body` the direction of `string`, and the Han glyph forms of its language.

@@ -64,12 +64,11 @@ export default function ResponseList({
   // The previous filter's rows stay while the next load, but never stand in for a failed search.
   const data = error ? query.currentData : query.data;
 
-  const footer =
-    error && !isFetching ? (
-      <ErrorBanner error={error} onRetry={fetchNextPage} />
-    ) : (
-      <LoadingState />
-    );
+  const footer = query.isFetchingNextPage ? (
+    <LoadingState />
+  ) : (
+    <ErrorBanner error={error} onRetry={fetchNextPage} />
+  );
 
   return (
     <FlatList
@@ -95,6 +94,7 @@ export default function ResponseList({
           ? () => void fetchNextPage()
           : undefined
       }
+      onEndReachedThreshold={2}
       initialNumToRender={16}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

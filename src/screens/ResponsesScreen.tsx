@@ -69,7 +69,7 @@ export default function ResponsesScreen({
                   {template.title}
                 </AppText>
                 <SearchField
-                  label="Search names and answers"
+                  label="Search responses"
                   value={searchText}
                   onChangeText={setSearchText}
                 />

@@ -28,7 +28,8 @@
     padding: 0;
   }
 
-  .record-toolbar {
+  .record-toolbar,
+  .record a {
     display: none;
   }
 
@@ -37,9 +38,18 @@
     print-color-adjust: exact;
   }
 
-  .record > *,
-  .record :has(> img, > video) {
+  .record > * {
     break-inside: avoid;
+  }
+
+  /* Size containment keeps a media frame whole even in an entry that is taller than a page. */
+  .record > :not(:first-child) :has(> * > img, > video) {
+    contain: size;
+    width: 75%;
+  }
+
+  .record video::-webkit-media-controls {
+    display: none;
   }
 
   .record > :has(h2) {

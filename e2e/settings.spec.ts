@@ -189,3 +189,13 @@ test('a deleted form is restored with its link, and deleting the account ends it
   await expect(getButton(page, 'Sign in')).toBeVisible();
   expect(await getLinkStatus()).toBe(404);
 });
+
+test('without a price from a store, checkout explains where Premium is bought', async ({
+  page,
+}) => {
+  await page.goto('/billing/checkout');
+  await expect(
+    page.getByText(/Premium is bought in the Inkfield app/),
+  ).toBeVisible();
+  await expect(page.getByRole('button')).toHaveCount(0);
+});

@@ -156,13 +156,9 @@ test('a deleted account leaves no row, job or file of its own, and its responses
     purchaseToken: 'fake-active-deleted',
   };
   unwrapReply(await client.post('/billing/receipts', receipt));
-  unwrapReply(
-    await client.putForm(
-      '/account/logo',
-      { file: new File([await createPng()], 'logo.png') },
-      { env: { FormData } },
-    ),
-  );
+  const logoForm = new FormData();
+  logoForm.append('file', new Blob([await createPng()]), 'logo.png');
+  unwrapReply(await client.put('/account/logo', logoForm));
   unwrapReply(await client.post('/auth/code/request', { email: user.email }));
   await signIn(user.email, 'wrong password');
   jest

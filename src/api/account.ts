@@ -96,6 +96,7 @@ export const {
 
 /** Returns the signed-in user's plan, or undefined until the account has loaded. */
 export function usePlan(): Plan | undefined {
-  const { data: user } = useGetAccountQuery();
-  return user && getEffectivePlan(user, new Date());
+  const { data: user, fulfilledTimeStamp = 0 } = useGetAccountQuery();
+  // The device's copy of the account may be older than `planRenewsAt`.
+  return user && getEffectivePlan(user, new Date(fulfilledTimeStamp));
 }

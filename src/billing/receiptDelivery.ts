@@ -4,7 +4,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { accountApi } from '../api/account';
 import type { KeyValueStorage } from '../platform/keyValueStorage';
 import type { AppServices } from '../platform/types';
-import type { AppState } from '../store';
+import type { SessionState } from '../store/sessionSlice';
 
 export interface DeliveryResult {
   data?: User;
@@ -36,7 +36,12 @@ export async function listStoredReceipts(
 export function deliverReceipt(
   userId: string,
   receipt: Receipt,
-): ThunkAction<Promise<DeliveryResult>, AppState, AppServices, UnknownAction> {
+): ThunkAction<
+  Promise<DeliveryResult>,
+  { session: SessionState },
+  AppServices,
+  UnknownAction
+> {
   return async (dispatch, getState, { storage, billing }) => {
     // The tokens of both stores end in a signature or in random characters.
     const key = getKeyPrefix(userId) + receipt.purchaseToken.slice(-32);

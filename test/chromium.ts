@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
 function findChromium(): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
     .flatMap(name => directories.map(directory => path.join(directory, name)))
     .find(candidate => existsSync(candidate));

@@ -62,7 +62,7 @@ test('a new name reaches the stored session, and a code verifies the address', a
   await waitFor(() =>
     expect(screen.queryByLabelText('One-time code')).toBeNull(),
   );
-  expect((await tokenStorage.readSession()).token).not.toBe(owner.token);
+  expect((await tokenStorage.readSession()).token).toBe(owner.token);
 });
 
 test('signing out mentions unsent work, keeps it, and revokes the token', async () => {

@@ -28,13 +28,20 @@ export async function requireUser(
 }
 
 /** Returns null for a guest. An expired token is refused, and never treated as a guest. */
+export async function findOptionalSession(
+  context: AppContext,
+  request: RequestHeaders,
+): Promise<Session | null> {
+  return request.headers.authorization === undefined
+    ? null
+    : requireSession(context, request);
+}
+
 export async function findOptionalUser(
   context: AppContext,
   request: RequestHeaders,
 ): Promise<UserRow | null> {
-  return request.headers.authorization === undefined
-    ? null
-    : requireUser(context, request);
+  return (await findOptionalSession(context, request))?.user ?? null;
 }
 
 export function requireResponseTokenHash({ headers }: RequestHeaders): string {

@@ -7,7 +7,7 @@ import {
 import type { Router } from 'express';
 import type { AppContext } from '../context';
 import {
-  findOptionalUser,
+  findOptionalSession,
   getClientAddress,
   requireSession,
 } from '../middleware/authentication';
@@ -46,13 +46,13 @@ export function addAuthRoutes(router: Router, context: AppContext): void {
   });
 
   router.post('/auth/code/verify', async (request, response) => {
-    const signedInUser = await findOptionalUser(context, request);
+    const session = await findOptionalSession(context, request);
     const body = parseInput(codeSignInSchema, request.body);
     await rateLimiter.consume('signInPerAddress', getClientAddress(request));
     response.json(
       serializeIssuedToken(
         context,
-        await signInWithCode(context, body, signedInUser),
+        await signInWithCode(context, body, session),
       ),
     );
   });

@@ -6,7 +6,7 @@ import { ApiError, createFieldError } from '../errors';
 import type { UserRow } from '../models/User';
 import { addMilliseconds, MINUTE_MS } from '../utils/time';
 import { generateToken, isSameSecret, signText } from '../utils/tokens';
-import { issueToken, type IssuedToken } from './sessions';
+import { issueToken, type IssuedToken, type Session } from './sessions';
 
 interface CodeAttempt {
   email: string;
@@ -83,7 +83,7 @@ async function consumeCode(
 async function verifyAccount(
   { database, clock }: AppContext,
   email: string,
-  signedInUser: UserRow | null,
+  session: Session | null,
   transaction: Transaction,
 ): Promise<UserRow> {
   const now = clock.now();
@@ -105,7 +105,7 @@ async function verifyAccount(
     return user;
   }
   // Whoever signed up with this address may not own it, so their password and tokens end here.
-  if (signedInUser?.id !== user.id) {
+  if (session?.user.id !== user.id) {
     user.passwordHash = null;
     await database.AuthToken.destroy({
       where: { userId: user.id },
@@ -120,7 +120,7 @@ async function verifyAccount(
 export async function signInWithCode(
   context: AppContext,
   attempt: CodeAttempt,
-  signedInUser: UserRow | null,
+  session: Session | null,
 ): Promise<IssuedToken> {
   // A wrong code returns instead of throwing, so that its attempt is committed.
   const issuedToken = await context.database.sequelize.transaction(
@@ -131,10 +131,18 @@ export async function signInWithCode(
       const user = await verifyAccount(
         context,
         attempt.email,
-        signedInUser,
+        session,
         transaction,
       );
-      return issueToken(context, user, 'code', transaction);
+      if (session?.user.id !== user.id) {
+        return issueToken(context, user, 'code', transaction);
+      }
+      // A second token would outlive this device's sign-out.
+      await session.authToken.update(
+        { codeVerifiedAt: context.clock.now() },
+        { transaction },
+      );
+      return { token: session.token, user };
     },
   );
   if (!issuedToken) {

@@ -1,6 +1,6 @@
 import type { CreateResponseResult, RetryResponseResult } from '@inkfield/core';
 import type { AppContext } from '../context';
-import { ApiError, createFieldError } from '../errors';
+import { ApiError, createFieldError, createUnavailableError } from '../errors';
 import {
   assertAcceptsSubmission,
   findSubmission,

@@ -9,14 +9,13 @@ import { generateToken, hashText } from '../utils/tokens';
 /** 43 letters and digits hold 256 bits. */
 const TOKEN_LENGTH = 43;
 
-export interface Session {
-  user: UserRow;
-  authToken: AuthTokenRow;
-}
-
 export interface IssuedToken {
   token: string;
   user: UserRow;
+}
+
+export interface Session extends IssuedToken {
+  authToken: AuthTokenRow;
 }
 
 export async function issueToken(
@@ -60,5 +59,5 @@ export async function findSession(
     await authToken.update({ lastUsedAt: now });
   }
   const user = await database.User.findByPk(authToken.userId);
-  return user && { user, authToken };
+  return user && { token, user, authToken };
 }

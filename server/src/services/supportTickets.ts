@@ -1,10 +1,9 @@
 import type { Page } from '@inkfield/core';
-import { Op } from 'sequelize';
 import type { AppContext } from '../context';
 import { sendSupportMailJob } from '../jobs/supportJobs';
 import type { SupportTicketRow } from '../models/SupportTicket';
 import type { UserRow } from '../models/User';
-import { createPage, decodeCursor, type PageQuery } from '../utils/pagination';
+import { findPage, type PageQuery } from '../utils/pagination';
 
 export async function createTicket(
   { database, jobQueue, rateLimiter, clock }: AppContext,
@@ -27,32 +26,17 @@ export async function createTicket(
 }
 
 /** Returns the tickets of `user`, newest first. */
-export async function listTickets(
+export function listTickets(
   { database }: AppContext,
   user: UserRow,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<SupportTicketRow>> {
-  const keyset = decodeCursor(cursor);
-  const tickets = await database.SupportTicket.findAll({
-    where: {
-      userId: user.id,
-      ...(keyset && {
-        [Op.or]: [
-          { createdAt: { [Op.lt]: keyset.time } },
-          { createdAt: keyset.time, id: { [Op.lt]: keyset.id } },
-        ],
-      }),
-    },
-    order: [
-      ['createdAt', 'DESC'],
-      ['id', 'DESC'],
-    ],
-    limit: limit + 1,
-  });
-  return createPage(tickets, limit, ({ createdAt, id }) => ({
-    time: createdAt,
-    id,
-  }));
+  return findPage(
+    database.SupportTicket,
+    'createdAt',
+    { userId: user.id },
+    pageQuery,
+  );
 }
 
 /** Marks `ticket` answered. A non-empty `reply` is also shown in the app and mailed to the user. */

@@ -5,7 +5,7 @@ import type { TemplateRow } from '../models/Template';
 import type { UserRow } from '../models/User';
 import { assertLinkIsOpen } from '../policies/templates';
 import { getBrandingLogoUrl } from '../serializers/user';
-import { createPage, decodeCursor, type PageQuery } from '../utils/pagination';
+import { findPage, type PageQuery } from '../utils/pagination';
 import { getRestoreCutoff } from './templateLifecycle';
 import { getTemplateVersion } from './templateVersions';
 
@@ -16,34 +16,17 @@ interface TemplateQuery extends PageQuery {
 }
 
 /** Returns the templates of `owner`, most recently changed first. */
-export async function listTemplates(
+export function listTemplates(
   context: AppContext,
   owner: UserRow,
-  { kind, deleted, cursor, limit }: TemplateQuery,
+  { kind, deleted, ...pageQuery }: TemplateQuery,
 ): Promise<Page<TemplateRow>> {
-  const keyset = decodeCursor(cursor);
-  const templates = await context.database.Template.findAll({
-    where: {
-      ownerId: owner.id,
-      deletedAt: deleted ? { [Op.gt]: getRestoreCutoff(context) } : null,
-      ...(kind && { kind }),
-      ...(keyset && {
-        [Op.or]: [
-          { updatedAt: { [Op.lt]: keyset.time } },
-          { updatedAt: keyset.time, id: { [Op.lt]: keyset.id } },
-        ],
-      }),
-    },
-    order: [
-      ['updatedAt', 'DESC'],
-      ['id', 'DESC'],
-    ],
-    limit: limit + 1,
-  });
-  return createPage(templates, limit, ({ updatedAt, id }) => ({
-    time: updatedAt,
-    id,
-  }));
+  const where = {
+    ownerId: owner.id,
+    deletedAt: deleted ? { [Op.gt]: getRestoreCutoff(context) } : null,
+    ...(kind && { kind }),
+  };
+  return findPage(context.database.Template, 'updatedAt', where, pageQuery);
 }
 
 /** Returns the number of submitted responses by template ID; a template with none is absent. */

@@ -1,5 +1,12 @@
 import { isUuid, LIMITS, type Page } from '@inkfield/core';
 import { stringField } from '@inkfield/core/schemas';
+import {
+  Op,
+  type Attributes,
+  type Model,
+  type ModelStatic,
+  type WhereOptions,
+} from 'sequelize';
 import { number, object } from 'yup';
 import { createFieldError } from '../errors';
 
@@ -50,4 +57,34 @@ export function createPage<Row>(
     items: rows.slice(0, limit),
     nextCursor: keyset ? `${keyset.time.getTime()}_${keyset.id}` : null,
   };
+}
+
+/** Returns a page of the rows of `model` that match `where`, latest `timeField` first. */
+export async function findPage<
+  TimeField extends string,
+  Row extends Model & { id: string } & Record<TimeField, Date>,
+>(
+  model: ModelStatic<Row>,
+  timeField: TimeField,
+  where: WhereOptions<Attributes<Row>>,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Row>> {
+  const keyset = decodeCursor(cursor);
+  const keysetWhere: WhereOptions = keyset
+    ? {
+        [Op.or]: [
+          { [timeField]: { [Op.lt]: keyset.time } },
+          { [timeField]: keyset.time, id: { [Op.lt]: keyset.id } },
+        ],
+      }
+    : {};
+  const rows = await model.findAll({
+    where: { [Op.and]: [where, keysetWhere] },
+    order: [
+      [timeField, 'DESC'],
+      ['id', 'DESC'],
+    ],
+    limit: limit + 1,
+  });
+  return createPage(rows, limit, row => ({ time: row[timeField], id: row.id }));
 }

@@ -212,7 +212,6 @@ describe('failures', () => {
   test.each([
     ['mediaStorage', 'putFile'],
     ['mediaStorage', 'readObject'],
-    ['workerPool', 'runTask'],
   ])(
     'after %s.%s fails, resending the last chunk completes the upload',
     async (dependency, method) => {
@@ -238,6 +237,17 @@ describe('failures', () => {
       expect(await downloadMedia(photo)).toEqual(photo.content);
     },
   );
+
+  test('a video whose worker is lost is accepted when it is sent again', async () => {
+    const video = form.buildMedia('video', readFixture('h264.mp4'));
+    jest
+      .spyOn(server.context.workerPool, 'runTask')
+      .mockRejectedValueOnce(createUnavailableError(new Error('Injected')));
+    expect((await postChunk(form.response, video)).status).toBe(503);
+    expect((await postChunk(form.response, video)).data.uploadState).toBe(
+      'uploaded',
+    );
+  });
 
   test('an upload whose chunk the store lost starts again', async () => {
     await sendChunk(0);

@@ -11,6 +11,7 @@ import {
   stat,
 } from 'node:fs/promises';
 import path from 'node:path';
+import { LRUCache } from 'lru-cache';
 import { ignoreErrorCodes } from '../utils/systemErrors';
 import {
   ObjectNotFoundError,
@@ -30,18 +31,20 @@ async function syncPath(entryPath: string, flags: 'r' | 'r+'): Promise<void> {
 
 export function createDiskMediaStorage(rootDirectory: string): MediaStorage {
   const resolveKey = (key: string): string => path.join(rootDirectory, key);
+  const durableDirectories = new LRUCache<string, true>({ max: 1000 });
 
   /** A new entry survives a power failure only once its directory is synced, and so on up to the root. */
   async function syncParentDirectories(key: string): Promise<void> {
-    await Promise.all(
-      key.split('/').map((_, index, segments) =>
-        // Windows and some network file systems cannot sync a directory.
-        ignoreErrorCodes(
-          ['EPERM', 'EINVAL'],
-          syncPath(resolveKey(segments.slice(0, index).join('/')), 'r'),
-        ),
-      ),
+    const parentKey = path.posix.dirname(key);
+    // Windows and some network file systems cannot sync a directory.
+    await ignoreErrorCodes(
+      ['EPERM', 'EINVAL'],
+      syncPath(resolveKey(parentKey), 'r'),
     );
+    if (parentKey !== '.' && !durableDirectories.get(parentKey)) {
+      await syncParentDirectories(parentKey);
+      durableDirectories.set(parentKey, true);
+    }
   }
 
   async function writeObject(key: string, filePath: string): Promise<void> {

@@ -73,7 +73,7 @@ async function writeProcessedFile(
   const { file, thumbnail } = await processMedia(
     context,
     state.kind,
-    inputPath,
+    { path: inputPath, size: state.totalBytes },
     files.poster?.path,
   );
   const fileKey = generateMediaKey(scope, state.id, file.extension);

@@ -1,7 +1,10 @@
-import { InvalidMediaError, type MediaKind } from '@inkfield/core';
+import { readFile } from 'node:fs/promises';
+import { InvalidMediaError, LIMITS, type MediaKind } from '@inkfield/core';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
 import type { ProcessedMedia, TaskResult } from '../workers/media/types';
+import { reuseJpeg, writeImageFiles } from './imageFiles';
+import type { TemporaryFile } from './temporaryFiles';
 
 function unwrapOutput<Output>(result: TaskResult<Output>): Output {
   if ('refusalMessage' in result) {
@@ -10,16 +13,43 @@ function unwrapOutput<Output>(result: TaskResult<Output>): Output {
   return result.output;
 }
 
-/** Checks and converts the file at `inputPath`, or throws `InvalidMediaError`. */
+/**
+ * What the apps send, a baseline JPEG within the photo size, decodes in bounded time. It is handled on
+ * this process's thread pool, so that it never waits behind a video or PDF. Returns null for any other file.
+ */
+async function processBaselineJpeg({
+  path,
+  size,
+}: TemporaryFile): Promise<ProcessedMedia | null> {
+  if (size > LIMITS.uploadChunkBytes) {
+    return null;
+  }
+  const input = await readFile(path);
+  try {
+    const image = await reuseJpeg(input);
+    return image?.format === 'baselineJpeg'
+      ? await writeImageFiles(image, input, path)
+      : null;
+  } catch {
+    // The worker meets the same error, and decides whether it refuses the file.
+    return null;
+  }
+}
+
+/** Checks and converts `input`, or throws `InvalidMediaError`. */
 export async function processMedia(
   { workerPool }: AppContext,
   kind: MediaKind,
-  inputPath: string,
+  input: TemporaryFile,
   posterPath?: string,
 ): Promise<ProcessedMedia> {
+  const inputPath = input.path;
   if (kind !== 'video') {
-    return unwrapOutput(
-      await workerPool.runTask('processImage', { inputPath, kind }),
+    return (
+      (await processBaselineJpeg(input)) ??
+      unwrapOutput(
+        await workerPool.runTask('processImage', { inputPath, kind }),
+      )
     );
   }
   const file = unwrapOutput(

@@ -23,7 +23,12 @@ export function createWorkerPool(workerCount: number): WorkerPool {
     maxWorkers: workerCount,
     maxQueueSize: MAX_QUEUED_TASK_COUNT,
     forkOpts: {
-      execArgv: ['--import', pathToFileURL(require.resolve('tsx')).href],
+      execArgv: [
+        '--import',
+        pathToFileURL(require.resolve('tsx')).href,
+        // A small young generation frees a video's packet buffers sooner.
+        '--max-semi-space-size=2',
+      ],
       serialization: 'advanced',
     },
   });

@@ -1,5 +1,6 @@
-import { assertPhotoPixelCount, LIMITS } from '@inkfield/core';
+import { assertPhotoPixelCount } from '@inkfield/core';
 import sharp, { type Sharp } from 'sharp';
+import { createDecoder, readImageMetadata } from '../../media/imageFiles';
 
 // libvips also reads SVG, TIFF and other formats; only these decoders see uploaded bytes.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -11,9 +12,6 @@ sharp.unblock({
     'VipsForeignLoadHeifBuffer',
   ],
 });
-// No image is read twice, and the worker pool provides the parallelism.
-sharp.cache(false);
-sharp.concurrency(1);
 
 const HEIC_BRAND_PATTERN = /^ftyp(?:hei[cx]|hev[cx]|m[is]f1)$/;
 
@@ -34,24 +32,6 @@ async function decodeHeic(content: Buffer): Promise<Sharp> {
   }
 }
 
-/** Cameras write JPEGs that decode with warnings, so only errors and truncation are refused. */
-export function createDecoder(content: Buffer): Sharp {
-  return sharp(content, {
-    autoOrient: true,
-    failOn: 'error',
-    limitInputPixels: LIMITS.photoPixelCount,
-  });
-}
-
-export function readImageMetadata(
-  content: Buffer,
-): ReturnType<Sharp['metadata']> {
-  return sharp(content, {
-    failOn: 'error',
-    limitInputPixels: false,
-  }).metadata();
-}
-
 /** Returns a pipeline of the upright image in `content`, after checking its pixel count. */
 export async function openImage(content: Buffer): Promise<Sharp> {
   if (HEIC_BRAND_PATTERN.test(content.toString('latin1', 4, 12))) {
@@ -60,3 +40,5 @@ export async function openImage(content: Buffer): Promise<Sharp> {
   assertPhotoPixelCount(await readImageMetadata(content));
   return createDecoder(content);
 }
+
+export { createDecoder, readImageMetadata };

@@ -25,6 +25,8 @@ import { addAudioTrack, addVideoTrack, copyPackets } from './videoTracks';
 import { isTruncated } from './videoTruncation';
 
 const BUFFER_BYTES = 2 * MEGABYTE;
+/** Encoders pad the audio past the last frame; up to this much is not counted as duration. */
+const AUDIO_PADDING_SEC = 0.1;
 
 /** Returns the container in which browsers and phones expect the codecs of the tracks. */
 async function selectOutputFormat(
@@ -77,7 +79,11 @@ async function remuxInput(
   const tracks = audioTrack ? [videoTrack, audioTrack] : [videoTrack];
   // Packets before time 0 prime the decoder and are not presented.
   const startTimeSec = Math.max(0, await input.getFirstTimestamp(tracks));
-  const durationSec = (await input.computeDuration(tracks)) - startTimeSec;
+  const videoEndSec = await videoTrack.computeDuration();
+  const endSec = await input.computeDuration(tracks);
+  const durationSec =
+    (endSec - videoEndSec < AUDIO_PADDING_SEC ? videoEndSec : endSec) -
+    startTimeSec;
   assertVideoDuration(durationSec);
 
   const format = await selectOutputFormat(videoTrack, audioTrack);

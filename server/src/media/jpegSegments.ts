@@ -7,6 +7,9 @@ const COMMENT = 0xfe;
 /** Baseline, extended and progressive frames, Huffman and quantization tables, and the restart interval. */
 const IMAGE_DATA_MARKERS = [0xc0, 0xc1, 0xc2, 0xc4, 0xdb, 0xdd, START_OF_SCAN];
 
+/** Bounds the time spent on a crafted file; a camera writes a few dozen. */
+const MAX_SEGMENT_COUNT = 500;
+
 /** The application segments that affect decoded colours. A longer JFIF segment holds a thumbnail. */
 const COLOR_SEGMENTS = [
   { marker: 0xe0, identifier: 'JFIF\0', maxBytes: 18 },
@@ -46,7 +49,11 @@ export function stripJpegMetadata(content: Buffer): Buffer | null {
   }
   const segments = [content.subarray(0, 2)];
   let offset = 2;
-  while (content[offset] === MARKER_PREFIX) {
+  for (
+    let index = 0;
+    index < MAX_SEGMENT_COUNT && content[offset] === MARKER_PREFIX;
+    index++
+  ) {
     const marker = content[offset + 1] ?? 0;
     if (marker === END_OF_IMAGE) {
       return Buffer.concat([...segments, content.subarray(offset, offset + 2)]);

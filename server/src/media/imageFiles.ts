@@ -1,0 +1,103 @@
+import { writeFile } from 'node:fs/promises';
+import { LIMITS, type Size } from '@inkfield/core';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import type { ProcessedMedia } from '../workers/media/types';
+import { stripJpegMetadata } from './jpegSegments';
+import type { TemporaryFile } from './temporaryFiles';
+
+// No image is read twice, and concurrent requests provide the parallelism.
+sharp.cache(false);
+sharp.concurrency(1);
+
+const THUMBNAIL_LONG_SIDE_PX = 400;
+
+export interface EncodedImage extends Size {
+  content: Buffer;
+  format: 'png' | 'baselineJpeg' | 'progressiveJpeg';
+}
+
+/** Cameras write JPEGs that decode with warnings, so only errors and truncation are refused. */
+export function createDecoder(content: Buffer): Sharp {
+  return sharp(content, {
+    autoOrient: true,
+    failOn: 'error',
+    limitInputPixels: LIMITS.photoPixelCount,
+  });
+}
+
+export function readImageMetadata(content: Buffer): Promise<Metadata> {
+  return sharp(content, {
+    failOn: 'error',
+    limitInputPixels: false,
+  }).metadata();
+}
+
+/** Reduces `image` to `longSidePx`, on white where it is transparent. */
+export function scaleImage(image: Sharp, longSidePx: number): Sharp {
+  return image
+    .resize(longSidePx, longSidePx, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' });
+}
+
+/** sharp encodes to memory, so that a full disk is a system error and not a decoding error. */
+export async function writeOutput(
+  path: string,
+  content: Buffer,
+): Promise<TemporaryFile> {
+  await writeFile(path, content);
+  return { path, size: content.length };
+}
+
+export async function writeThumbnail(
+  image: Sharp,
+  inputPath: string,
+  longSidePx: number,
+): Promise<TemporaryFile> {
+  return writeOutput(
+    `${inputPath}.thumbnail`,
+    await scaleImage(image, longSidePx).jpeg({ quality: 78 }).toBuffer(),
+  );
+}
+
+/** Returns the JPEG in `input` if it can be stored without a second encoding, which costs time and quality. */
+export async function reuseJpeg(input: Buffer): Promise<EncodedImage | null> {
+  const content = stripJpegMetadata(input);
+  if (!content) {
+    return null;
+  }
+  const metadata = await readImageMetadata(input);
+  const { width, height, orientation = 1 } = metadata;
+  const isReusable =
+    Math.max(width, height) <= LIMITS.photoLongSidePx &&
+    orientation === 1 &&
+    metadata.channels <= 3 &&
+    metadata.depth === 'uchar';
+  const format = metadata.isProgressive ? 'progressiveJpeg' : 'baselineJpeg';
+  return isReusable ? { content, width, height, format } : null;
+}
+
+/** Writes `image`, unless it equals the `input` at `inputPath`, and its thumbnail. */
+export async function writeImageFiles(
+  image: EncodedImage,
+  input: Buffer,
+  inputPath: string,
+): Promise<ProcessedMedia> {
+  const { content, width, height, format } = image;
+  // Decoding the thumbnail also proves that a reused JPEG is readable.
+  const thumbnail = await writeThumbnail(
+    createDecoder(content),
+    inputPath,
+    THUMBNAIL_LONG_SIDE_PX,
+  );
+  const file = content.equals(input)
+    ? { path: inputPath, size: input.length }
+    : await writeOutput(`${inputPath}.processed`, content);
+  const fileType =
+    format === 'png'
+      ? { mimeType: 'image/png', extension: 'png' }
+      : { mimeType: 'image/jpeg', extension: 'jpg' };
+  return {
+    file: { ...file, ...fileType, width, height, durationSec: null },
+    thumbnail,
+  };
+}

@@ -45,7 +45,11 @@ export async function createVitePageRenderer(
     ...createDevConfig(),
     // Servers that run at the same time must not share a dependency cache.
     cacheDir: `node_modules/.vite/${port}`,
-    optimizeDeps: { entries: [DEV_APP_ENTRY_PATH, ENTRY_PATHS.fill] },
+    optimizeDeps: {
+      entries: [DEV_APP_ENTRY_PATH, ENTRY_PATHS.fill],
+      // The dependency scan does not follow workers.
+      include: ['heic-decode'],
+    },
     server: {
       middlewareMode: true,
       ws: { server: httpServer },

@@ -5,8 +5,13 @@ import { openNewDraft } from './editorLifecycle';
 import { useEditor, useFillDispatch, useFillSelector } from './hooks';
 import { selectEditorResponse } from './selectors';
 
+export interface DraftNoticeProps {
+  /** True if the owner edited the form after the draft was started. */
+  isOutdated: boolean;
+}
+
 /** Says why the form opened with, or without, earlier answers. */
-export default function DraftNotice() {
+export default function DraftNotice({ isOutdated }: DraftNoticeProps) {
   const dispatch = useFillDispatch();
   const editor = useEditor();
   const { notice, startedAt, failure } = useFillSelector(state => {
@@ -28,11 +33,11 @@ export default function DraftNotice() {
   if (notice === 'restored' && startedAt) {
     return (
       <Banner
-        message={`Continuing your draft from ${formatDateTime(startedAt)}.`}
+        message={`Continuing your draft from ${formatDateTime(startedAt)}.${isOutdated ? ' The form has changed since; your draft keeps the earlier questions.' : ''}`}
       >
         <Button
           variant="text"
-          label="Start a new one"
+          label="Start new"
           onPress={() => void dispatch(openNewDraft(editor.editorId))}
         />
       </Banner>

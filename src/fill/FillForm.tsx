@@ -93,7 +93,12 @@ export default function FillForm({
         <Layout
           key={generation}
           isReady={isReady}
-          header={<FormHeader logoUrl={logoUrl} />}
+          header={
+            <FormHeader
+              logoUrl={logoUrl}
+              isOutdated={form.version < latestForm.version}
+            />
+          }
           questions={form.questions}
           footer={<FormFooter />}
           toolbar={<FormToolbar />}

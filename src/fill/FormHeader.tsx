@@ -1,18 +1,21 @@
 import AppText from '../components/AppText';
-import DraftNotice from './DraftNotice';
+import DraftNotice, { type DraftNoticeProps } from './DraftNotice';
 import FormTitle, { type FormTitleProps } from './FormTitle';
 import { useEditor } from './hooks';
 import OtherResponses from './OtherResponses';
 
-export default function FormHeader(props: FormTitleProps) {
+export default function FormHeader({
+  logoUrl,
+  isOutdated,
+}: FormTitleProps & DraftNoticeProps) {
   const { form } = useEditor();
   return (
     <>
-      <FormTitle {...props} />
+      <FormTitle logoUrl={logoUrl} />
       {!!form.description && (
         <AppText color="onSurfaceVariant">{form.description}</AppText>
       )}
-      <DraftNotice />
+      <DraftNotice isOutdated={isOutdated} />
       <OtherResponses />
     </>
   );

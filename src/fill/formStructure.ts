@@ -1,5 +1,7 @@
 import type { FormDefinition, Question } from '@inkfield/core';
 
+export const ESTIMATED_QUESTION_HEIGHT = 180;
+
 const MAX_SHORT_FORM_LENGTH = 10;
 
 /** A long form shows its progress and its sections in a toolbar. */

@@ -1,8 +1,7 @@
 import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { QuestionGroup } from './formStructure';
+import { ESTIMATED_QUESTION_HEIGHT, type QuestionGroup } from './formStructure';
 
-const ESTIMATED_QUESTION_HEIGHT = 180;
 const OVERSCAN_HEIGHT = 3000;
 /** A form with no more groups is mounted whole, so that a browser can search and print it. */
 const MAX_UNWINDOWED_GROUP_COUNT = 12;

@@ -1,4 +1,5 @@
 import { isAnswered, LIMITS } from '@inkfield/core';
+import type { RequestError } from '../api/requestError';
 import type { QueueServices } from '../platform/types';
 import {
   isSendable,
@@ -16,6 +17,12 @@ import type { QueueStore, RequestSender } from './types';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
+const OUTAGE_CODES: readonly RequestError['code'][] = [
+  'network_error',
+  'timeout',
+  'rate_limited',
+  'unavailable',
+];
 
 /** Each channel sends one response at a time, oldest first, so a video delays no small response. */
 type Channel = 'drafts' | 'small' | 'large';
@@ -52,7 +59,7 @@ export function createQueueRunner(
   const activeChannels = new Set<Channel>();
   const backoffs = new Map<string, Backoff>();
   const createdServerIds = new Set<string>();
-  /** While the server is unreachable, one failed response at a time probes it. */
+  /** During an outage, one failed response at a time probes the server. */
   let nextProbeTime = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
@@ -98,10 +105,11 @@ export function createQueueRunner(
         ? Math.min(backoff.delayMs * 2, MAX_RETRY_DELAY_MS)
         : MIN_RETRY_DELAY_MS;
     // Jitter keeps the devices of a venue from retrying in step.
-    const retryTime = Date.now() + delayMs * (1 + Math.random() / 4);
+    const retryTime = performance.now() + delayMs * (1 + Math.random() / 4);
     backoffs.set(id, { status, delayMs, retryTime });
     if (status !== 'draft') {
-      nextProbeTime = failure?.code === 'network_error' ? retryTime : 0;
+      nextProbeTime =
+        failure && OUTAGE_CODES.includes(failure.code) ? retryTime : 0;
     }
   }
 
@@ -133,7 +141,8 @@ export function createQueueRunner(
     for (const response of responses) {
       const channel = getChannel(response);
       const probeTime = response.status === 'failed' ? nextProbeTime : 0;
-      const delayMs = Math.max(getRetryTime(response), probeTime) - Date.now();
+      const delayMs =
+        Math.max(getRetryTime(response), probeTime) - performance.now();
       if (delayMs > 0) {
         timerDelayMs = Math.min(timerDelayMs, delayMs);
       } else if (!activeChannels.has(channel)) {

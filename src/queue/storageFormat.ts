@@ -1,4 +1,8 @@
-import { QUESTION_RULES, RESPONSE_STATUSES } from '@inkfield/core';
+import {
+  QUESTION_RULES,
+  RESPONSE_STATUSES,
+  type FormDefinition,
+} from '@inkfield/core';
 import type { LocalResponse, ResponseAddress } from './localResponse';
 
 /** Increment for an incompatible change, and convert older entries in `parseResponse`. */
@@ -115,8 +119,13 @@ function isCurrentEntry(entry: unknown): entry is { response: LocalResponse } {
   );
 }
 
-export function serializeResponse(response: LocalResponse): string {
-  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, response });
+/** A long form is most of an entry, and no keystroke changes it. */
+const formJsonCache = new WeakMap<FormDefinition, string>();
+
+export function serializeResponse({ form, ...fields }: LocalResponse): string {
+  const formJson = formJsonCache.get(form) ?? JSON.stringify(form);
+  formJsonCache.set(form, formJson);
+  return `{"schemaVersion":${SCHEMA_VERSION},"response":{"form":${formJson},${JSON.stringify(fields).slice(1)}}`;
 }
 
 /** Throws if `json` is damaged or has another schema version. */

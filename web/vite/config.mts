@@ -7,6 +7,7 @@ import {
   ASSET_LIST_SUFFIX,
   SERVICE_WORKER_FILE_NAME,
 } from '../serviceWorker/names.mts';
+import { addCompileHint } from './compileHint.mts';
 import { precompressScripts } from './precompress.mts';
 import { reactNativeWeb } from './reactNativeWeb.mts';
 
@@ -106,7 +107,7 @@ export function createViteConfig({
     appType: 'custom',
     envDir: false,
     publicDir: 'web/public',
-    plugins: [react(), reactNativeWeb()],
+    plugins: [react(), reactNativeWeb(), addCompileHint()],
     build: {
       modulePreload: { polyfill: false },
       reportCompressedSize: false,

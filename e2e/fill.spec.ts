@@ -146,9 +146,9 @@ for (const surface of ['fill page', 'Fill screen']) {
     owner,
   }) => {
     await grantPremium(server, owner);
-    const questions = buildTextQuestions(300);
-    questions[104].required = true;
-    questions.splice(250, 0, buildQuestion('section', { label: 'Basement' }));
+    const questions = buildTextQuestions(900);
+    questions[304].required = true;
+    questions.splice(750, 0, buildQuestion('section', { label: 'Basement' }));
     const template = await publishQuestions(owner, questions);
     await (surface === 'fill page'
       ? openFillPage(page, template)
@@ -160,14 +160,14 @@ for (const surface of ['fill page', 'Fill screen']) {
     await expect(heading).toBeFocused();
     await page.keyboard.press('Tab');
     await page.keyboard.type('Damp');
-    await expect(page.getByLabel('Item 251')).toHaveValue('Damp');
+    await expect(page.getByLabel('Item 751')).toHaveValue('Damp');
     await expect(heading).toBeInViewport();
-    await expect(page.getByText('1 of 300 answered')).toBeInViewport();
+    await expect(page.getByText('1 of 900 answered')).toBeInViewport();
 
     await page.getByRole('button', { name: 'Submit' }).click();
-    await expect(page.getByLabel('Item 105')).toBeFocused();
-    await expect(page.getByLabel('Item 111')).toBeAttached();
-    await expect(page.getByLabel('Item 105')).toBeInViewport();
+    await expect(page.getByLabel('Item 305')).toBeFocused();
+    await expect(page.getByLabel('Item 311')).toBeAttached();
+    await expect(page.getByLabel('Item 305')).toBeInViewport();
     await page.keyboard.type('Dry');
     await submitForm(page);
     expect(await listStoredResponses(owner, template)).toMatchObject([

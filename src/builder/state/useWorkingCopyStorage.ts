@@ -4,7 +4,10 @@ import { useAppServices } from '../../platform/ServicesContext';
 import { useBuilderStore } from './builderStore';
 import { getWorkingCopyKey, notifyWorkingCopyListeners } from './workingCopy';
 
-const WRITE_DELAY_MS = 300;
+/** A write serializes the whole template, so a long one is written less often. */
+function getWriteDelayMs(questionCount: number): number {
+  return Math.max(300, questionCount / 2);
+}
 
 /** Keeps unsaved edits on the device until they are saved or discarded. Returns whether the last write failed. */
 export function useWorkingCopyStorage(userId: string, id: string): boolean {
@@ -57,7 +60,10 @@ export function useWorkingCopyStorage(userId: string, id: string): boolean {
       ) {
         flushState();
       } else if (state.template !== previousState.template) {
-        timer ??= setTimeout(flushState, WRITE_DELAY_MS);
+        timer ??= setTimeout(
+          flushState,
+          getWriteDelayMs(state.template.questions.length),
+        );
       }
       previousState = state;
     });

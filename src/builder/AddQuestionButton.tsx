@@ -12,7 +12,7 @@ import {
 } from './model/editableTemplate';
 import type { Edit } from './model/edits';
 import PasteQuestionsSheet from './PasteQuestionsSheet';
-import { useBuilderStore } from './state/builderStore';
+import { builderActions, useBuilderStore } from './state/builderStore';
 import { selectInsertionIndex } from './state/selectors';
 import { useEditCommands } from './state/useEditCommands';
 
@@ -31,6 +31,17 @@ export default function AddQuestionButton() {
   function addQuestion(type: QuestionType): void {
     closeSheet();
     performEdit(createInsertEdit([createQuestion(type)]));
+  }
+
+  function pasteQuestions(questions: EditableQuestion[]): boolean {
+    const isAdded = performEdit(createInsertEdit(questions));
+    if (isAdded) {
+      // Selecting the last pasted question makes the next addition follow the list.
+      const key = store.getState().template.nextQuestionKey - 1;
+      store.dispatch(builderActions.focusRequested(null));
+      store.dispatch(builderActions.selectionChanged({ key }));
+    }
+    return isAdded;
   }
 
   return (
@@ -69,7 +80,7 @@ export default function AddQuestionButton() {
       )}
       <PasteQuestionsSheet
         isOpen={openSheet === 'paste'}
-        onAdd={questions => performEdit(createInsertEdit(questions))}
+        onAdd={pasteQuestions}
         onClose={closeSheet}
       />
     </>

@@ -6,7 +6,7 @@ import type {
 } from '@inkfield/core';
 import type { AppIconName } from '../components/AppIcon';
 
-export interface Starter extends TemplateInput {
+interface Starter extends TemplateInput {
   id: string;
   icon: AppIconName;
   /** Describes the starter to the owner; `description` addresses responders. */

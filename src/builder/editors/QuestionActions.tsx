@@ -39,7 +39,9 @@ export default function QuestionActions({
             disabled={!edit}
             onPress={() => {
               if (edit && performEdit(edit)) {
-                store.dispatch(builderActions.selectionChanged({ key }));
+                store.dispatch(
+                  builderActions.selectionChanged({ key, showsEnd: true }),
+                );
               }
             }}
           />

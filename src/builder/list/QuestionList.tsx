@@ -95,7 +95,12 @@ export default memo(function QuestionList() {
 });
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  content: {
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.md,
+    // In a browser, a card dragged past the end would otherwise extend the scroll range without limit.
+    overflow: 'hidden',
+  },
   insetContent: { paddingRight: SPACING.md + 0.1 },
   header: { paddingBottom: 12 },
   emptyText: { padding: SPACING.xl },

@@ -52,7 +52,8 @@ export default memo(function QuestionListItem({
           <QuestionSummary
             question={question}
             source={source}
-            errorMessage={errorMessage}
+            // In a tall card, any field but the label may be out of view.
+            errorMessage={isExpanded && errors.label ? undefined : errorMessage}
             isExpanded={isExpanded}
             onPress={() =>
               store.dispatch(

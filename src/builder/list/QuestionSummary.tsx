@@ -59,7 +59,7 @@ export default function QuestionSummary({
             </AppText>
           </View>
         )}
-        {!!errorMessage && !isExpanded && (
+        {!!errorMessage && (
           <AppText variant="hint" color="error">
             {errorMessage}
           </AppText>

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { FlatList, LayoutChangeEvent } from 'react-native';
-import { useBuilderSelector } from '../state/builderStore';
+import { useBuilderSelector, type BuilderState } from '../state/builderStore';
 import { ListMetrics } from './ListMetrics';
 
 /** Rows near the target are measured only after the first jump, which moves the target. */
@@ -27,7 +27,9 @@ export function useSelectionScrolling(
   const listRef = useRef<FlatList<number>>(null);
   const keysRef = useRef(keys);
   const viewportHeightRef = useRef(0);
-  const targetRef = useRef<{ key: number | null; deadline: number }>(null);
+  const targetRef = useRef<BuilderState['selection'] & { deadline: number }>(
+    null,
+  );
 
   const { scrollToTarget, ...scrolling } = useMemo(() => {
     function scrollToTarget(): void {
@@ -41,8 +43,9 @@ export function useSelectionScrolling(
       }
       const { offset, length } = metrics.getItemLayout(keysRef.current, index);
       const minOffset = offset + length - viewportHeightRef.current;
+      const maxOffset = target.showsEnd ? Math.max(offset, minOffset) : offset;
       listRef.current?.scrollToOffset({
-        offset: Math.min(offset, Math.max(getScrollOffset(), minOffset)),
+        offset: Math.min(maxOffset, Math.max(getScrollOffset(), minOffset)),
         animated: false,
       });
     }
@@ -68,7 +71,7 @@ export function useSelectionScrolling(
 
   useEffect(() => {
     targetRef.current = selection && {
-      key: selection.key,
+      ...selection,
       deadline: Date.now() + LAYOUT_TIMEOUT_MS,
     };
     scrollToTarget();

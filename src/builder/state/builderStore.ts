@@ -17,8 +17,10 @@ import type { Edit } from '../model/edits';
 import type { BaseVersion, WorkingCopy } from './workingCopy';
 
 /** The expanded card, or the title card if `key` is null. Each new object is scrolled into view. */
-export interface Selection {
+interface Selection {
   key: number | null;
+  /** Shows the end of a card that is taller than the screen, instead of its start. */
+  showsEnd?: boolean;
 }
 
 export interface BuilderState extends WorkingCopy {

@@ -14,7 +14,7 @@ import { builderActions, useBuilderStore } from './builderStore';
 
 const MAX_UNDO_COUNT = 100;
 
-export interface EditCommands {
+interface EditCommands {
   /** Returns false, and opens the upgrade prompt, if the plan does not allow `edit`. */
   checkEdit: (edit: Edit) => boolean;
   /** Applies `edit` if `checkEdit` allows it, and returns whether it did. */

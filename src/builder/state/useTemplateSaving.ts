@@ -11,10 +11,10 @@ import { listInvalidKeys, validateDetail } from '../model/validation';
 import { builderActions, useBuilderStore } from './builderStore';
 
 /** `base` fails on a version conflict, `latest` replaces the newer version, and `copy` creates a template. */
-export type SaveTarget = 'base' | 'latest' | 'copy';
+type SaveTarget = 'base' | 'latest' | 'copy';
 
 /** `share` opens Share after saving; `publish` also publishes in between. */
-export type SaveIntent = 'save' | 'share' | 'publish';
+type SaveIntent = 'save' | 'share' | 'publish';
 
 interface SaveError {
   code?: string;

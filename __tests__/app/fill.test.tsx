@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
+import { CaptureError } from '../../src/platform/capture';
+import { capture } from '../../src/platform/native/capture';
 import QuestionCard from '../../src/questions/QuestionCard';
 import {
   createTemplate,
@@ -7,6 +9,7 @@ import {
   publishTemplate,
   signUpOwner,
 } from '../../test/apiClient';
+import { queuePickedFiles } from '../../test/app/capture';
 import { listDeviceResponses } from '../../test/app/deviceStorage';
 import { startFakeServer } from '../../test/app/fakeServer';
 import {
@@ -20,6 +23,7 @@ import {
   buildTemplateInput,
   buildTextQuestions,
 } from '../../test/factories';
+import { readFixture } from '../../test/mediaUpload';
 import { listStoredResponses } from '../../test/storedResponses';
 
 // The real component, wrapped to count its renders.
@@ -206,6 +210,42 @@ test('a draft counts towards the completion rate once, from its first answer', a
   expect((await submitForm(template)).answers).toHaveLength(2);
   expect(await countResponses()).toBe(1);
 });
+
+test.each([
+  ['includes it', media => media, /^Response submitted$/, [1]],
+  [
+    'stops if it fails',
+    () => Promise.reject(new CaptureError('This video is too long.')),
+    /could not be added. Check/,
+    [],
+  ],
+])(
+  'Submit waits for a file that is still being stored, and %s',
+  async (_outcome, settleTask, expectedText, expectedAnswerCounts) => {
+    const template = await openLink([buildQuestion('video')]);
+    queuePickedFiles({
+      content: readFixture('h264.mp4'),
+      type: 'video/mp4',
+      duration: 2,
+    });
+    const [file] = await capture.openLibrary('video', 1);
+    const media = await file.storeMedia();
+    let finishStoring;
+    const storeMedia = () => new Promise(resolve => (finishStoring = resolve));
+    jest.spyOn(capture, 'openLibrary').mockResolvedValueOnce([{ storeMedia }]);
+    await pressButton('Pick from library');
+    await waitFor(() => expect(finishStoring).toBeDefined());
+    await pressButton('Submit');
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeBusy();
+
+    finishStoring(settleTask(media));
+    await screen.findByText(expectedText);
+    const responses = await listStoredResponses(owner, template);
+    expect(responses.map(({ answers }) => answers.length)).toEqual(
+      expectedAnswerCounts,
+    );
+  },
+);
 
 test('a keystroke renders only its own question', async () => {
   await openLink(buildTextQuestions(40));

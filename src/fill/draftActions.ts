@@ -1,5 +1,4 @@
 import { validateAnswers } from '@inkfield/core';
-import { waitForPendingMedia } from '../media/pendingMedia';
 import type { DraftValue } from '../questions/types';
 import {
   createServerIdentity,
@@ -82,9 +81,6 @@ export function changeRespondent(
 export function submitDraft(editor: Editor): FillThunk {
   const { editorId, form } = editor;
   return async (dispatch, getState) => {
-    if (!(await waitForPendingMedia())) {
-      return;
-    }
     const { values = {}, respondentName } =
       selectEditorResponse(getState(), editor) ?? {};
     const { answers, errors } = validateAnswers(form.questions, values);

@@ -63,7 +63,7 @@ workerScope.addEventListener('fetch', event => {
   const path = new URL(request.url).pathname;
   const pageKey = getPageKey(path);
   if (request.mode === 'navigate' && path === '/') {
-    event.respondWith(Response.redirect('/app'));
+    event.respondWith(fetch(request).catch(() => Response.redirect('/app')));
   } else if (request.mode === 'navigate' && pageKey) {
     event.respondWith(fetchPage(event, pageKey));
   } else if (request.destination === 'script') {

@@ -40,7 +40,7 @@ async function pruneBuilds(
 ): Promise<void> {
   const { held = [] } = await navigator.locks.query();
   for (const name of await caches.keys()) {
-    if (name !== retainedName) {
+    if (name !== retainedName && name.startsWith(getBuildName('/'))) {
       const cache = await caches.open(name);
       await cache.delete(pageKey, { ignoreVary: true });
       const hasPage = (await cache.keys()).some(({ url }) =>

@@ -192,6 +192,32 @@ describe('refusals', () => {
     );
   });
 
+  test('a question takes 200 uploads, and those can still finish', async () => {
+    await sendChunk(0);
+    const { Media } = server.context.database;
+    const row = await Media.findByPk(photo.id, { raw: true });
+    await Media.bulkCreate(
+      Array.from({ length: 199 }, () => ({
+        ...row,
+        id: randomUUID(),
+        bytes: 0,
+      })),
+    );
+    expect(
+      (await sendChunk(0, { ...photo, id: randomUUID() })).data.message,
+    ).toMatch('at most 200 files');
+    expect((await sendChunk(1)).status).toBe(200);
+  });
+
+  test('the 1,024th chunk must be the last', async () => {
+    await sendChunk(0);
+    await server.context.database.Media.update(
+      { chunkKeys: Array(1023).fill('key') },
+      { where: { id: photo.id } },
+    );
+    expect((await sendChunk(1)).data.message).toMatch('at most 1024 chunks');
+  });
+
   test('a closed form takes no chunk', async () => {
     await form.owner.client.post(`/templates/${form.template.id}/close`);
     expect((await sendChunk(0)).data.code).toBe('template_closed');

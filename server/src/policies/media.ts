@@ -2,6 +2,7 @@ import {
   formatBytes,
   getEffectivePlan,
   isUuid,
+  LIMITS,
   QUESTION_RULES,
   type Plan,
 } from '@inkfield/core';
@@ -41,6 +42,9 @@ export async function findReadableMedia(
   return media;
 }
 
+/** Bounds the rows that tiny or refused files create. Ten times a question's photos leaves room for retakes. */
+const MAX_UPLOADS_PER_QUESTION = 10 * LIMITS.maxPhotoCount;
+
 export interface UploadRequest extends UploadDeclaration {
   responseId: string;
   tokenHash: string;
@@ -58,6 +62,7 @@ interface AccountRow {
   planRenewsAt: Date | null;
   usedBytes: number;
   state: MediaState | null;
+  uploadCount: number;
 }
 
 function assertSameUpload(state: MediaState, request: UploadRequest): void {
@@ -113,9 +118,16 @@ export async function findUpload(
   const { id: responseId, templateId, ownerId } = submission;
   const [account] = await database.queryRows<AccountRow>(
     `SELECT u.plan, u."planRenewsAt", mu.bytes::float8 AS "usedBytes",
-            (SELECT to_json(m) FROM media m WHERE m.id = $mediaId) AS state
+            (SELECT to_json(m) FROM media m WHERE m.id = $mediaId) AS state,
+            (SELECT count(*) FILTER (WHERE "questionId" = $questionId)::integer
+             FROM media WHERE "ownerResponseId" = $responseId) AS "uploadCount"
      FROM users u JOIN media_usage mu ON mu."ownerId" = u.id WHERE u.id = $ownerId`,
-    { ownerId, mediaId: request.id },
+    {
+      ownerId,
+      responseId,
+      mediaId: request.id,
+      questionId: request.questionId,
+    },
   );
   if (!account) {
     throw createNotFoundError('response');
@@ -132,6 +144,12 @@ export async function findUpload(
     }
     assertAcceptsSubmission(submission);
     await assertQuestionTakesKind(context, submission, request);
+  }
+  if (!account.state && account.uploadCount >= MAX_UPLOADS_PER_QUESTION) {
+    throw createFieldError(
+      'questionId',
+      `A response can upload at most ${MAX_UPLOADS_PER_QUESTION} files for one question.`,
+    );
   }
   const quotaBytes =
     getEffectivePlan(account, clock.now()) === 'premium'

@@ -40,5 +40,3 @@ export async function openImage(content: Buffer): Promise<Sharp> {
   assertPhotoPixelCount(await readImageMetadata(content));
   return createDecoder(content);
 }
-
-export { createDecoder, readImageMetadata };

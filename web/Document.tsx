@@ -54,6 +54,7 @@ export default function Document({
         {assets && <noscript>This page needs JavaScript.</noscript>}
         <div
           id={ROOT_ELEMENT_ID}
+          // eslint-disable-next-line @eslint-react/dom-no-dangerously-set-innerhtml -- React rendered and escaped this markup.
           dangerouslySetInnerHTML={{ __html: contentHtml }}
         />
         {hydrationProps && (

@@ -11,6 +11,14 @@ import type { AppServices } from '../platform/types';
 import { queueSlice } from '../queue/queueSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
 
+// Inlined in `configureStore`, this call would make the state's type `any`.
+const rootReducer = combineSlices(
+  baseApi,
+  sessionSlice,
+  queueSlice,
+  editorSlice,
+);
+
 const resetApiOnSignOut: Middleware = store => next => action => {
   const result = next(action);
   if (sessionEnded.match(action)) {
@@ -21,7 +29,7 @@ const resetApiOnSignOut: Middleware = store => next => action => {
 
 export function createAppStore(services: AppServices) {
   return configureStore({
-    reducer: combineSlices(baseApi, sessionSlice, queueSlice, editorSlice),
+    reducer: rootReducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

@@ -6,6 +6,7 @@ import { isSendable } from '../../src/queue/localResponse';
 import { loadQueue } from '../../src/queue/persistence';
 import { selectUnsentResponses } from '../../src/queue/selectors';
 import { sendResponse } from '../../src/queue/sendResponse';
+import type { QueueStore } from '../../src/queue/types';
 import { restoreSession } from '../../src/store/sessionSlice';
 import { sendWithFetch } from '../sendWithFetch';
 import { getPageKey } from './pageCache';
@@ -33,7 +34,7 @@ async function hasVisiblePage(): Promise<boolean> {
 
 /** Sends the queue once. Rejects if responses remain, which makes the browser sync again later. */
 export async function syncQueue(): Promise<void> {
-  const { dispatch, getState } = createFillStore({
+  const { dispatch, getState }: QueueStore = createFillStore({
     ...queueServices,
     mediaFiles: { ...mediaFiles, uploadChunk },
   });

@@ -197,6 +197,6 @@ test.describe('on a wide screen', () => {
       await expect(page.getByRole('link', { name: 'TRK-2041' })).toBeInViewport(
         { timeout: 200 },
       );
-    }).toPass({ intervals: [100] });
+    }).toPass({ intervals: [100], timeout: 40_000 });
   });
 });

@@ -1,6 +1,5 @@
 import type { ResponseFilter, Template } from '@inkfield/core';
 import { useLinkProps } from '@react-navigation/native';
-import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {
   isFilterActive,
@@ -11,6 +10,7 @@ import EmptyState from '../components/EmptyState';
 import ErrorBanner from '../components/ErrorBanner';
 import LoadingState from '../components/LoadingState';
 import QueryBoundary from '../components/QueryBoundary';
+import { usePullToRefresh } from '../components/usePullToRefresh';
 import { useRefetchOnFocus } from '../navigation/useRefetchOnFocus';
 import PendingResponseList from '../queue/PendingResponseList';
 import { SPACING } from '../theme';
@@ -59,10 +59,11 @@ export default function ResponseList({
     ...filter,
   });
   const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(refetch);
   useRefetchOnFocus(query);
   // The previous filter's rows stay while the next load, but never stand in for a failed search.
   const data = error ? query.currentData : query.data;
+  const responses = data?.pages.flatMap(page => page.items) ?? [];
 
   const footer = query.isFetchingNextPage ? (
     <LoadingState />
@@ -72,7 +73,9 @@ export default function ResponseList({
 
   return (
     <FlatList
-      data={data?.pages.flatMap(page => page.items)}
+      // In a browser, a list that mounted empty renders more rows only when idle, never during a scroll.
+      key={JSON.stringify([filter, responses.length > 0])}
+      data={responses}
       renderItem={({ item }) => (
         <ResponseRow response={item} isSelected={item.id === selectedId} />
       )}
@@ -98,11 +101,7 @@ export default function ResponseList({
       initialNumToRender={16}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      refreshing={isRefreshing}
-      onRefresh={() => {
-        setIsRefreshing(true);
-        void refetch().finally(() => setIsRefreshing(false));
-      }}
+      {...refreshProps}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.list}
     />

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 import { fromBufferPromise } from 'yauzl';
@@ -20,6 +21,7 @@ import {
   readZip,
   submitFullRecord,
 } from '../../test/records';
+import { waitUntil } from '../../test/waitUntil';
 
 let server;
 let owner;
@@ -198,6 +200,34 @@ test('a file that is gone from storage is listed, and the rest is exported', asy
   expect(String(contentsByName.get('missing-files.txt'))).toMatch(
     /Walk-around - 1\.webm\r\n$/,
   );
+});
+
+test('a cancelled download closes the file that was being read', async () => {
+  ({ template } = await submitFullRecord(server, owner));
+  const endlessFile = new Readable({
+    read: size => endlessFile.push(Buffer.alloc(size)),
+  });
+  jest
+    .spyOn(server.context.mediaStorage, 'readObject')
+    .mockResolvedValueOnce(endlessFile);
+
+  const { data: body } = await owner.client.get(
+    `/templates/${template.id}/export?format=zip`,
+    { responseType: 'stream' },
+  );
+  body.destroy();
+
+  await waitUntil('the file is closed', () => endlessFile.destroyed);
+  expect(server.logLines.join()).not.toContain('Request failed');
+});
+
+test('a storage failure ends the download with an error, not with a short archive', async () => {
+  ({ template } = await submitFullRecord(server, owner));
+  jest
+    .spyOn(server.context.mediaStorage, 'readObject')
+    .mockResolvedValueOnce(Readable.from([Buffer.alloc(10)]))
+    .mockRejectedValueOnce(new Error('Storage is unreachable'));
+  await expect(downloadExport('format=zip')).rejects.toThrow();
 });
 
 test('an archive of more than 65,535 entries is readable, with checksums', async () => {

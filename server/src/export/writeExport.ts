@@ -80,11 +80,6 @@ async function* generateCsvText(
   }
 }
 
-/** Opens `filePath` only once its content is requested, so an aborted export leaves nothing open. */
-async function* readSpooledFile(filePath: string): AsyncGenerator<Buffer> {
-  yield* createReadStream(filePath);
-}
-
 /** The CSV is spooled and added last, so that one pass over the responses gives both it and its files. */
 async function* generateZipEntries(
   { mediaStorage }: AppContext,
@@ -112,16 +107,12 @@ async function* generateZipEntries(
           return spoolText(MISSING_LIST_ENTRY_NAME, `${archivePath}\r\n`);
         });
       if (content) {
-        try {
-          yield { name: archivePath, content };
-        } finally {
-          content.destroy();
-        }
+        yield { name: archivePath, content };
       }
     }
   }
   for (const name of spooledNames) {
-    yield { name, content: readSpooledFile(path.join(spoolDirectory, name)) };
+    yield { name, content: createReadStream(path.join(spoolDirectory, name)) };
   }
 }
 

@@ -27,6 +27,8 @@ export async function* generateZip(
   const directoryHeaders: Buffer[] = [];
   const spoolHeaders = (): Promise<void> =>
     appendFile(spoolPath, Buffer.concat(directoryHeaders.splice(0)));
+  // Records wait for the next chunk of content, so that an opened stream is never left without a reader.
+  const pendingRecords: Buffer[] = [];
   let offset = 0;
   let entryCount = 0;
   let directorySize = 0;
@@ -40,14 +42,16 @@ export async function* generateZip(
       size: 0,
     };
     const localHeader = createLocalHeader(entry);
-    yield localHeader;
+    pendingRecords.push(localHeader);
     for await (const chunk of content) {
       entry.checksum = crc32(chunk, entry.checksum);
       entry.size += chunk.length;
-      yield chunk;
+      yield pendingRecords.length > 0
+        ? Buffer.concat([...pendingRecords.splice(0), chunk])
+        : chunk;
     }
     const descriptor = createDataDescriptor(entry);
-    yield descriptor;
+    pendingRecords.push(descriptor);
 
     const directoryHeader = createDirectoryHeader(entry);
     offset += localHeader.length + entry.size + descriptor.length;
@@ -59,6 +63,7 @@ export async function* generateZip(
   }
 
   await spoolHeaders();
+  yield* pendingRecords;
   yield* createReadStream(spoolPath);
   yield createEndRecords(entryCount, offset, directorySize);
 }

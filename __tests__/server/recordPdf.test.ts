@@ -7,7 +7,12 @@ import {
 } from '../../test/apiClient';
 import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { startFakeServer } from '../../test/fakeServer';
-import { createPng, readFixture, uploadMedia } from '../../test/mediaUpload';
+import {
+  createJpeg,
+  createPng,
+  readFixture,
+  uploadMedia,
+} from '../../test/mediaUpload';
 import { readPdf } from '../../test/readPdf';
 import {
   downloadFile,
@@ -197,6 +202,33 @@ test('a HEIC photo and a video without a poster are both shown', async () => {
   const { text, imageSizes } = readPdf(await downloadPdf(response.id));
   expect(imageSizes).toHaveLength(1);
   expect(text).toContain('Video, 0:02');
+});
+
+test('a large set of photos is reduced to print size', async () => {
+  const question = buildQuestion('photo', { maxPhotoCount: 9 });
+  const response = await startResponse(
+    server,
+    await publishTemplate(owner, buildTemplateInput([question])),
+  );
+  const answers = [];
+  for (let index = 0; index < 9; index++) {
+    const content = await createJpeg({
+      width: 2048,
+      height: 512,
+      color: `#${index}00`,
+    });
+    const mediaId = await uploadMedia(response, {
+      questionId: question.id,
+      kind: 'photo',
+      content,
+    });
+    answers.push({ questionId: question.id, mediaId });
+  }
+  await response.client.post(`/responses/${response.id}/submit`, { answers });
+
+  expect(readPdf(await downloadPdf(response.id)).imageSizes).toEqual(
+    Array(9).fill({ width: 1280, height: 320 }),
+  );
 });
 
 test('the logo is in the PDF and the shared record only while the plan is premium', async () => {

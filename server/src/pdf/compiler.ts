@@ -2,10 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MEGABYTE, type Size } from '@inkfield/core';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
-import {
-  createDecoder,
-  readImageMetadata,
-} from '../workers/media/imageDecoding';
+import { createDecoder, readImageMetadata } from '../media/imageFiles';
 
 const TEMPLATE_DIRECTORY = path.join(__dirname, 'templates');
 
@@ -40,6 +37,8 @@ const FONT_WEIGHT_DIRECTORIES = ['400Regular', '600SemiBold'];
 
 /** About 250 dots per inch at the widest that a photo is printed. */
 const IMAGE_LONG_SIDE_PX = 1280;
+/** Typst keeps every image decoded, so more images than this share the same number of pixels. */
+const MAX_FULL_SIZE_IMAGE_COUNT = 80;
 /** Reducing a photo takes longer than typesetting a page, so a document within these totals keeps its originals. */
 const MAX_UNCHANGED_IMAGE_COUNT = 8;
 const MAX_UNCHANGED_IMAGE_BYTES = 5 * MEGABYTE;
@@ -75,8 +74,12 @@ async function readPrintImage(
 ): Promise<{ data: Buffer; info: Size }> {
   const content = await readFile(imagePath);
   const size = await readImageMetadata(content);
+  const longSidePx = Math.ceil(
+    IMAGE_LONG_SIDE_PX *
+      Math.min(1, Math.sqrt(MAX_FULL_SIZE_IMAGE_COUNT / imageCount)),
+  );
   const isEmbeddedUnchanged =
-    Math.max(size.width, size.height) <= IMAGE_LONG_SIDE_PX ||
+    Math.max(size.width, size.height) <= longSidePx ||
     (imageCount <= MAX_UNCHANGED_IMAGE_COUNT &&
       content.length <= MAX_UNCHANGED_IMAGE_BYTES / imageCount);
   if (isEmbeddedUnchanged) {
@@ -84,7 +87,7 @@ async function readPrintImage(
   }
   // Chroma subsampling would blur the coloured strokes of a drawing.
   return createDecoder(content)
-    .resize(IMAGE_LONG_SIDE_PX, IMAGE_LONG_SIDE_PX, {
+    .resize(longSidePx, longSidePx, {
       fit: 'inside',
       kernel: 'cubic',
     })

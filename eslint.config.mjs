@@ -50,7 +50,8 @@ export default defineConfig(
   { files: TYPESCRIPT_FILES, extends: [tseslint.configs.recommended] },
   {
     files: TYPESCRIPT_FILES,
-    ignores: TEST_FILES,
+    // The packages of bench/peers are not in the main install.
+    ignores: [...TEST_FILES, 'bench/peers/**'],
     extends: [tseslint.configs.recommendedTypeCheckedOnly],
     languageOptions: {
       parserOptions: {

@@ -6,7 +6,6 @@ import { isSendable } from '../../src/queue/localResponse';
 import { loadQueue } from '../../src/queue/persistence';
 import { selectUnsentResponses } from '../../src/queue/selectors';
 import { sendResponse } from '../../src/queue/sendResponse';
-import type { QueueStore } from '../../src/queue/types';
 import { restoreSession } from '../../src/store/sessionSlice';
 import { sendWithFetch } from '../sendWithFetch';
 import { getPageKey } from './pageCache';
@@ -34,13 +33,16 @@ async function hasVisiblePage(): Promise<boolean> {
 
 /** Sends the queue once. Rejects if responses remain, which makes the browser sync again later. */
 export async function syncQueue(): Promise<void> {
-  const { dispatch, getState }: QueueStore = createFillStore({
+  const store = createFillStore({
     ...queueServices,
     mediaFiles: { ...mediaFiles, uploadChunk },
   });
-  await Promise.all([dispatch(restoreSession()), dispatch(loadQueue())]);
+  await Promise.all([
+    store.dispatch(restoreSession()),
+    store.dispatch(loadQueue()),
+  ]);
   const listQueuedIds = (): string[] =>
-    selectUnsentResponses(getState())
+    selectUnsentResponses(store.getState())
       .filter(isSendable)
       .map(response => response.id);
 
@@ -49,7 +51,7 @@ export async function syncQueue(): Promise<void> {
     if (await hasVisiblePage()) {
       break;
     }
-    await dispatch(sendResponse(id, { sendRequest: sendWithFetch }));
+    await store.dispatch(sendResponse(id, { sendRequest: sendWithFetch }));
   }
   // The server may have ended the session.
   queueServices.browserTab?.publishMessage({ type: 'sessionChanged' });

@@ -10,6 +10,7 @@ export const up: Migration = ({ context }) =>
       "emailVerifiedAt" timestamptz,
       plan text NOT NULL CHECK (plan IN ('free', 'premium')),
       "planRenewsAt" timestamptz,
+      "renewingStoreName" text CHECK ("renewingStoreName" IN ('appStore', 'playStore')),
       "logoId" uuid UNIQUE,
       "createdAt" timestamptz NOT NULL
     );

@@ -20,6 +20,7 @@ export const up: Migration = ({ context }) =>
       "hiddenQuestionIndexes" integer[],
       "secureToken" text CHECK (char_length("secureToken") = 32),
       "secureLinkRevoked" boolean NOT NULL DEFAULT false,
+      "secureLinkTimeZone" text,
       "isNotificationPending" boolean NOT NULL DEFAULT false,
       FOREIGN KEY ("templateId", "templateVersion") REFERENCES template_versions ON DELETE CASCADE,
       CHECK ((status = 'submitted') = ("submittedAt" IS NOT NULL))
@@ -30,4 +31,10 @@ export const up: Migration = ({ context }) =>
     CREATE INDEX ON responses ("respondentUserId") WHERE "respondentUserId" IS NOT NULL;
     CREATE INDEX ON responses ("templateId") WHERE "isNotificationPending";
     CREATE UNIQUE INDEX ON responses ("secureToken") WHERE "secureToken" IS NOT NULL;
+
+    CREATE TABLE response_mail_schedules (
+      "templateId" uuid PRIMARY KEY REFERENCES templates ON DELETE CASCADE,
+      "attemptedAt" timestamptz NOT NULL,
+      delay interval NOT NULL
+    );
   `);

@@ -1,6 +1,8 @@
 import type { Migration } from '../database';
 
 // The `mediaId` check is deferred, because deleting a template cascades to media and answers in either order.
+// Analytics reads `answers_question` alone. Its columns have fixed widths, so no answer can exceed
+// the size limit of an index entry. Frequent vacuums keep new rows eligible for index-only scans.
 export const up: Migration = ({ context }) =>
   context.runSql(`
     CREATE TABLE answers (
@@ -18,6 +20,8 @@ export const up: Migration = ({ context }) =>
       "textValue" text,
       PRIMARY KEY ("responseId", "order"),
       CHECK (num_nonnulls("textValue", "numberValue", "choiceValues", "dateValue", "mediaId") > 0)
-    );
+    ) WITH (autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 20000);
     CREATE UNIQUE INDEX ON answers ("mediaId") WHERE "mediaId" IS NOT NULL;
+    CREATE INDEX answers_question ON answers ("questionId", "submittedAt", "responseId", "order" DESC)
+      INCLUDE ("templateVersion", "choiceMask", "numberValue");
   `);

@@ -2,9 +2,6 @@ import type { Migration } from '../database';
 
 export const up: Migration = ({ context }) =>
   context.runSql(`
-    ALTER TABLE users ADD "renewingStoreName" text
-      CHECK ("renewingStoreName" IN ('appStore', 'playStore'));
-
     CREATE TABLE subscriptions (
       "storeName" text NOT NULL CHECK ("storeName" IN ('appStore', 'playStore')),
       "subscriptionId" text NOT NULL,

@@ -3,7 +3,6 @@ import { addChoiceMasks } from '../server/src/analytics/choiceMasks';
 import { listHiddenQuestionIndexes } from '../server/src/analytics/hiddenQuestions';
 import type { AppContext } from '../server/src/context';
 import { createSearchText } from '../server/src/services/responseSubmission';
-import { getTemplateVersion } from '../server/src/services/templateVersions';
 import { hashText } from '../server/src/utils/tokens';
 import { generateResponses, type GeneratorOptions } from './responseGenerator';
 
@@ -18,15 +17,14 @@ const INSERT_SQL = `
 
 /** Stores generated responses in batches, with the rows that a submit through the link writes. */
 export async function insertGeneratedResponses(
-  context: AppContext,
+  context: Pick<AppContext, 'database'>,
   template: { id: string; version: number },
   options: GeneratorOptions,
 ): Promise<void> {
-  const { questions } = await getTemplateVersion(
-    context,
-    template.id,
-    template.version,
-  );
+  const { questions } = await context.database.TemplateVersion.findOne({
+    where: { templateId: template.id, version: template.version },
+    rejectOnEmpty: true,
+  });
   // All connections consume this one iterator, so memory does not grow with `responseCount`.
   const responses = generateResponses(questions, options);
 

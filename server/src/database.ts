@@ -75,7 +75,7 @@ export async function assertConnection(sequelize: Sequelize): Promise<void> {
   }
 }
 
-export interface MigrationContext {
+interface MigrationContext {
   runSql: (sql: string) => Promise<unknown>;
 }
 

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { StartupError } from './config';
+import { MINUTE_MS } from './utils/time';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_POLL_INTERVAL_MS = 100;
@@ -14,6 +15,8 @@ export async function startListening(
 ): Promise<number> {
   // Longer than the 60 s idle timeout of common load balancers, which otherwise reuse a closing socket.
   server.keepAliveTimeout = 65_000;
+  // A 4 MB upload chunk takes this long at 20 kbit/s.
+  server.requestTimeout = 30 * MINUTE_MS;
   await once(server.listen(port, host), 'listening').catch((error: Error) => {
     throw new StartupError(
       `Cannot listen on port ${port} (${error.message}). Set PORT to another.`,

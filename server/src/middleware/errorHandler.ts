@@ -37,7 +37,7 @@ function isTransientDatabaseError(error: unknown): boolean {
   );
 }
 
-export function convertToApiError(error: unknown): ApiError {
+function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }

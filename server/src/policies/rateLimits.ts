@@ -20,8 +20,7 @@ const SHARED_RATE_LIMITS = {
   publicPdfPerAddress: { points: 30, duration: 60 },
 };
 
-export type RateLimitName =
-  keyof typeof SHARED_RATE_LIMITS | 'responsePerAddress';
+type RateLimitName = keyof typeof SHARED_RATE_LIMITS | 'responsePerAddress';
 
 export interface RateLimiter {
   /** Counts one use of `name` by `key`, and throws `rate_limited` past the limit. */

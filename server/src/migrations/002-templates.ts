@@ -15,6 +15,7 @@ export const up: Migration = ({ context }) =>
       "questionCount" integer NOT NULL CHECK ("questionCount" >= 0),
       version integer NOT NULL CHECK (version >= 1),
       "notifyOnResponse" boolean NOT NULL,
+      "idempotencyKey" uuid,
       "updatedAt" timestamptz NOT NULL,
       "deletedAt" timestamptz,
       CHECK (status = 'draft' OR ("shareSlug" IS NOT NULL AND "sharedAt" IS NOT NULL))

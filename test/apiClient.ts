@@ -59,13 +59,21 @@ export async function signUpOwner(
 }
 
 export async function grantPremium(
-  server: FakeServer,
+  server: { context: Pick<FakeServer['context'], 'database'> },
   { user }: AuthSession,
 ): Promise<void> {
   await server.context.database.User.update(
     { plan: 'premium', planRenewsAt: null },
     { where: { id: user.id } },
   );
+}
+
+export async function signUpPremiumOwner(
+  server: FakeServer,
+): Promise<TestOwner> {
+  const owner = await signUpOwner(server);
+  await grantPremium(server, owner);
+  return owner;
 }
 
 export async function createTemplate(

@@ -25,7 +25,7 @@ function encodeValue(value: unknown): string {
 
 /** Sends `request` to `route`, which is a method and a path pattern. */
 export async function sendRouteRequest(
-  server: FakeServer,
+  server: Pick<FakeServer, 'url'>,
   route: string,
   { pathValues = [], query = {}, json, multipart, headers, body }: RawRequest,
   { token, responseToken }: Credentials,

@@ -13,6 +13,10 @@ import { buildQuestion, buildTemplateInput } from './factories';
 import type { FakeServer } from './fakeServer';
 import { createPng, uploadMedia } from './mediaUpload';
 
+type FixtureServer = Pick<FakeServer, 'url' | 'getMailedCode'> & {
+  context: Pick<FakeServer['context'], 'database'>;
+};
+
 /** Settings under which a server has every route, and limits no test. */
 export const ALL_ROUTES_SETTINGS = {
   RATE_LIMIT_MULTIPLIER: '1000',
@@ -38,7 +42,7 @@ export interface RouteFixture {
 }
 
 async function requestCode(
-  server: FakeServer,
+  server: FixtureServer,
   email: string,
 ): Promise<string | undefined> {
   await createClient(server).post('/auth/code/request', { email });
@@ -47,7 +51,7 @@ async function requestCode(
 
 /** Faster than signing up, which hashes a password. */
 export async function signInWithCode(
-  server: FakeServer,
+  server: FixtureServer,
   email = `${randomUUID()}@example.com`,
 ): Promise<TestOwner> {
   const code = await requestCode(server, email);
@@ -61,7 +65,7 @@ export async function signInWithCode(
 }
 
 export async function createRouteFixture(
-  server: FakeServer,
+  server: FixtureServer,
 ): Promise<RouteFixture> {
   const owner = await signInWithCode(server);
   await grantPremium(server, owner);

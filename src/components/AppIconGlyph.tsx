@@ -21,6 +21,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gem from 'lucide-react-native/icons/gem';
 import GitBranch from 'lucide-react-native/icons/git-branch';
@@ -43,7 +44,6 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
-import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Signature from 'lucide-react-native/icons/signature';
@@ -88,6 +88,7 @@ const GLYPHS = {
   fill: ClipboardPenLine,
   filter: ListFilter,
   form: ClipboardList,
+  hide: EyeOff,
   image: Image,
   incident: TriangleAlert,
   info: Info,
@@ -112,7 +113,6 @@ const GLYPHS = {
   retry: RefreshCw,
   search: Search,
   section: Heading,
-  send: Send,
   settings: Settings,
   share: Share2,
   shortText: Type,

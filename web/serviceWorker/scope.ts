@@ -1,5 +1,5 @@
 // TypeScript's "webworker" library conflicts with "dom", so the few worker types in use are declared here.
-export interface ExtendableEvent extends Event {
+interface ExtendableEvent extends Event {
   waitUntil(task: Promise<unknown>): void;
 }
 

@@ -180,7 +180,7 @@ test('the ZIP holds the CSV and exactly the files that it names', async () => {
       .filter(answer => answer.media)
       .map(({ media }) => downloadFile(owner.client, media.url)),
   );
-  expect([...contentsByName.keys()]).toEqual([...fileNames, 'responses.csv']);
+  expect([...contentsByName.keys()]).toEqual(['responses.csv', ...fileNames]);
   expect(fileNames.map(name => contentsByName.get(name))).toEqual(
     storedContents,
   );
@@ -215,6 +215,7 @@ test('a cancelled download closes the file that was being read', async () => {
     `/templates/${template.id}/export?format=zip`,
     { responseType: 'stream' },
   );
+  await waitUntil('the file is being read', () => endlessFile.readableDidRead);
   body.destroy();
 
   await waitUntil('the file is closed', () => endlessFile.destroyed);

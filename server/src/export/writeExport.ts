@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { appendFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { ExportFormat, RemoteFile, ResponseFilter } from '@inkfield/core';
@@ -80,39 +81,68 @@ async function* generateCsvText(
   }
 }
 
-/** The CSV is spooled and added last, so that one pass over the responses gives both it and its files. */
+async function* generateCsvWithManifest(
+  chunks: AsyncIterable<CsvChunk>,
+  manifestPath: string,
+): AsyncGenerator<Buffer> {
+  for await (const { text, files } of chunks) {
+    await appendFile(
+      manifestPath,
+      files.map(file => `${JSON.stringify(file)}\n`).join(''),
+    );
+    yield Buffer.from(text);
+  }
+}
+
+async function* readManifest(manifestPath: string): AsyncGenerator<MediaFile> {
+  const input = createReadStream(manifestPath);
+  try {
+    for await (const line of createInterface({ input })) {
+      yield JSON.parse(line) as MediaFile;
+    }
+  } finally {
+    input.destroy();
+  }
+}
+
+/** The files that the CSV names are listed on disk while it is sent, so no row stays in memory while they are. */
 async function* generateZipEntries(
   { mediaStorage }: AppContext,
   chunks: AsyncIterable<CsvChunk>,
   spoolDirectory: string,
 ): AsyncGenerator<ZipEntry> {
-  const spooledNames = new Set<string>();
-  const spoolText = (name: string, text: string): Promise<void> => {
-    spooledNames.add(name);
-    return appendFile(path.join(spoolDirectory, name), text);
+  const manifestPath = path.join(spoolDirectory, 'manifest');
+  const missingListPath = path.join(spoolDirectory, MISSING_LIST_ENTRY_NAME);
+  yield {
+    name: CSV_ENTRY_NAME,
+    content: generateCsvWithManifest(chunks, manifestPath),
   };
 
-  for await (const { text, files } of chunks) {
-    await spoolText(CSV_ENTRY_NAME, text);
-    for (const { archivePath, fileKey, bytes } of files) {
+  let hasMissingFiles = false;
+  for await (const { archivePath, fileKey, bytes } of readManifest(
+    manifestPath,
+  )) {
+    try {
       // With its range, a small file is read into one buffer of its own size.
-      const range = { start: 0, end: bytes - 1 };
+      const content = await mediaStorage.readObject(fileKey, {
+        start: 0,
+        end: bytes - 1,
+      });
+      yield { name: archivePath, content };
+    } catch (error) {
       // A response can be deleted while a long export runs.
-      const content = await mediaStorage
-        .readObject(fileKey, range)
-        .catch((error: unknown) => {
-          if (!(error instanceof ObjectNotFoundError)) {
-            throw error;
-          }
-          return spoolText(MISSING_LIST_ENTRY_NAME, `${archivePath}\r\n`);
-        });
-      if (content) {
-        yield { name: archivePath, content };
+      if (!(error instanceof ObjectNotFoundError)) {
+        throw error;
       }
+      hasMissingFiles = true;
+      await appendFile(missingListPath, `${archivePath}\r\n`);
     }
   }
-  for (const name of spooledNames) {
-    yield { name, content: createReadStream(path.join(spoolDirectory, name)) };
+  if (hasMissingFiles) {
+    yield {
+      name: MISSING_LIST_ENTRY_NAME,
+      content: createReadStream(missingListPath),
+    };
   }
 }
 

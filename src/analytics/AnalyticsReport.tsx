@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type {
   AnalyticsQuery,
@@ -6,6 +6,7 @@ import type {
   ChangeFilter,
 } from '../api/analytics';
 import AppText from '../components/AppText';
+import { usePullToRefresh } from '../components/usePullToRefresh';
 import { SPACING } from '../theme';
 import { useIsWide } from '../theme/useIsWide';
 import DailyChartCard from './DailyChartCard';
@@ -72,12 +73,7 @@ export default function AnalyticsReport({
     () => listReportRows(analytics, columnCount),
     [analytics, columnCount],
   );
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const refreshReport = async (): Promise<void> => {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  };
+  const refreshProps = usePullToRefresh(onRefresh);
   return (
     <FlatList
       aria-busy={isStale}
@@ -102,8 +98,7 @@ export default function AnalyticsReport({
       initialNumToRender={INITIAL_CARD_COUNT / columnCount}
       maxToRenderPerBatch={4}
       windowSize={9}
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshReport()}
+      {...refreshProps}
       style={isStale && styles.stale}
       contentContainerStyle={styles.content}
     />

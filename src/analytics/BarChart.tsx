@@ -125,6 +125,6 @@ const useStyles = defineStyles(palette => ({
   },
   selectedBar: { backgroundColor: palette.primaryContainer },
   labels: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flex: 1, minWidth: 0 },
+  label: { flex: 1 },
   percent: { minWidth: 44, textAlign: 'right' },
 }));

@@ -2,9 +2,17 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
+import Banner from '../components/Banner';
 import BrandMark from '../components/BrandMark';
-import OfflineBanner from '../components/OfflineBanner';
-import { defineStyles, RADII, SIZES, SPACING } from '../theme';
+import { useScreenFocus } from '../navigation/useScreenFocus';
+import { useIsOnline } from '../platform/useIsOnline';
+import {
+  defineStyles,
+  HEADING_MAX_FONT_SCALE,
+  RADII,
+  SIZES,
+  SPACING,
+} from '../theme';
 import { useIsWide } from '../theme/useIsWide';
 
 interface AuthLayoutProps {
@@ -15,9 +23,11 @@ interface AuthLayoutProps {
 export default function AuthLayout({ subtitle, children }: AuthLayoutProps) {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isOnline = useIsOnline();
+  const screenId = useScreenFocus();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView role="main" style={styles.screen}>
+      <SafeAreaView id={screenId} role="main" style={styles.screen}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
@@ -29,7 +39,7 @@ export default function AuthLayout({ subtitle, children }: AuthLayoutProps) {
                 variant="wordmark"
                 color="primary"
                 headingLevel={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}
               >
                 Inkfield
               </AppText>
@@ -37,7 +47,12 @@ export default function AuthLayout({ subtitle, children }: AuthLayoutProps) {
                 {subtitle}
               </AppText>
             </View>
-            <OfflineBanner />
+            {!isOnline && (
+              <Banner
+                icon="offline"
+                message="You are offline. Signing in needs a connection."
+              />
+            )}
             {children}
           </View>
         </ScrollView>

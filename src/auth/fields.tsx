@@ -1,15 +1,19 @@
 import { LIMITS } from '@inkfield/core';
+import { useState } from 'react';
 import FormikTextField from '../components/FormikTextField';
+import IconButton from '../components/IconButton';
 
-export function EmailField({
-  onChange,
-}: {
+interface EmailFieldProps {
+  hint?: string;
   onChange?: (email: string) => void;
-}) {
+}
+
+export function EmailField({ hint, onChange }: EmailFieldProps) {
   return (
     <FormikTextField
       name="email"
       label="E-mail address"
+      hint={hint}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"
@@ -30,6 +34,7 @@ export function PasswordField({
   label = 'Password',
   isNew,
 }: PasswordFieldProps) {
+  const [isRevealed, setIsRevealed] = useState(false);
   return (
     <FormikTextField
       name={name}
@@ -37,9 +42,17 @@ export function PasswordField({
       hint={
         isNew ? `At least ${LIMITS.minPasswordLength} characters.` : undefined
       }
-      secureTextEntry
+      secureTextEntry={!isRevealed}
       autoCapitalize="none"
+      autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
+      trailingButton={
+        <IconButton
+          icon={isRevealed ? 'hide' : 'preview'}
+          label={isRevealed ? 'Hide what you typed' : 'Show what you typed'}
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      }
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { Template } from '@inkfield/core';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import UpgradePrompt from '../billing/UpgradePrompt';
 import Banner from '../components/Banner';
@@ -30,6 +30,9 @@ import {
 import { useTemplateSaving } from './state/useTemplateSaving';
 import { useWorkingCopyStorage } from './state/useWorkingCopyStorage';
 
+/** Fits "New survey" at full size beside Back, Undo, Preview and Save. */
+const FULL_HEADER_MIN_WIDTH = 390;
+
 interface BuilderProps {
   userId: string;
   workingCopyId: string;
@@ -44,6 +47,7 @@ export default function Builder({
 }: BuilderProps) {
   const store = useBuilderStore();
   const isWide = useIsWide();
+  const { width, fontScale } = useWindowDimensions();
   const commands = useCreateEditCommands(savedTemplate);
   const saving = useTemplateSaving();
   const hasStorageFailed = useWorkingCopyStorage(userId, workingCopyId);
@@ -107,6 +111,7 @@ export default function Builder({
     <EditCommandsContext value={commands}>
       <Screen
         title={title}
+        isCompact={width < FULL_HEADER_MIN_WIDTH * fontScale}
         actions={actions}
         width={isWide ? 'wideColumn' : 'column'}
         isScrollable={false}

@@ -27,6 +27,7 @@ export default function AppText({
       aria-level={headingLevel}
       {...textProps}
       style={[
+        styles.text,
         styles[variant],
         colorStyles[color],
         isRightToLeft && styles.rightToLeft,
@@ -47,6 +48,8 @@ const useColorStyles = defineStyles(palette =>
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
+  // In a browser, a flex item is otherwise never narrower than its longest word.
+  text: { minWidth: 0 },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
   centered: { textAlign: 'center' },
 });

@@ -5,6 +5,7 @@ import AppIcon, { type AppIconName } from './AppIcon';
 import AppText from './AppText';
 import Row from './Row';
 import { TONE_CONTENT_COLORS, useToneStyles, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -24,6 +25,7 @@ export default function Banner({
 }: BannerProps) {
   const toneStyles = useToneStyles();
   const color = TONE_CONTENT_COLORS[tone];
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <Row style={[styles.banner, toneStyles[tone], style]}>
       <View style={styles.content}>

@@ -1,3 +1,4 @@
+import { getTextDirection } from '@inkfield/core';
 import { View } from 'react-native';
 import { defineStyles, RADII, SIZES, SPACING } from '../theme';
 import AppIcon from './AppIcon';
@@ -21,7 +22,11 @@ export default function ChoiceRow(props: ChoiceRowProps) {
   return (
     <SelectionControl
       {...props}
-      style={[styles.row, isChecked && styles.checkedRow]}
+      style={[
+        styles.row,
+        getTextDirection(label) === 'rtl' && styles.reversedRow,
+        isChecked && styles.checkedRow,
+      ]}
     >
       <View style={[styles.indicator, styles[role], isChecked && checkedStyle]}>
         {isChecked && role === 'checkbox' && (
@@ -49,6 +54,7 @@ const useStyles = defineStyles(palette => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.input,
   },
+  reversedRow: { flexDirection: 'row-reverse' },
   checkedRow: { backgroundColor: palette.primaryContainer },
   indicator: {
     width: 22,

@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { defineStyles, RADII, SIZES, SPACING } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
+import { useFocusRestoration } from './useFocusRestoration';
 
 export interface DialogProps {
   title: string;
-  /** Called for the Close button, Escape and Android's Back. */
+  /** Called for the Close button, Escape, Android's Back and a tap above a sheet. */
   onClose: () => void;
   actions?: ReactNode;
   children: ReactNode;
@@ -42,6 +49,7 @@ export default function Dialog({
   children,
 }: DialogProps & { isDocked?: boolean }) {
   const styles = useStyles();
+  useFocusRestoration();
   return (
     <Modal
       transparent
@@ -53,6 +61,7 @@ export default function Dialog({
         behavior="padding"
         style={[styles.scrim, isDocked && styles.dockedScrim]}
       >
+        {isDocked && <View onClick={onClose} style={StyleSheet.absoluteFill} />}
         <View style={[styles.dialog, isDocked && styles.dockedDialog]}>
           <DialogHeader title={title} onClose={onClose} />
           <ScrollView

@@ -1,5 +1,5 @@
 import { useId, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
 import AppText from './AppText';
 import FieldError from './FieldError';
@@ -16,7 +16,6 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string | null;
-  containerStyle?: StyleProp<ViewStyle>;
 }
 
 /** Lays out a label, an input, and its error or hint. */
@@ -24,14 +23,13 @@ export default function Field({
   label,
   hint,
   error,
-  containerStyle,
   children,
 }: FieldProps & {
   children: (accessibility: InputAccessibility) => ReactNode;
 }) {
   const descriptionId = useId();
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       <AppText variant="label" color="onSurfaceVariant" aria-hidden>
         {label}
       </AppText>

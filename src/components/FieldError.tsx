@@ -1,4 +1,5 @@
 import AppText from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldErrorProps {
   id?: string;
@@ -6,6 +7,7 @@ interface FieldErrorProps {
 }
 
 export default function FieldError({ id, message }: FieldErrorProps) {
+  useAnnouncement(message);
   return message ? (
     <AppText
       id={id}

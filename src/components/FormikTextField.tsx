@@ -1,27 +1,56 @@
 import { useField, useFormikContext } from 'formik';
-import type { ComponentProps } from 'react';
-import TextField from './TextField';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../theme';
+import AppTextInput, { type AppTextInputProps } from './AppTextInput';
+import Field from './Field';
 
-/** A `TextField` bound to the field `name` of the enclosing Formik form. Enter submits the form. */
+interface FormikTextFieldProps extends AppTextInputProps {
+  name: string;
+  hint?: string;
+  /** An `IconButton` at the end of the input. */
+  trailingButton?: ReactElement;
+}
+
+/** A text field bound to the field `name` of the enclosing Formik form. Enter submits the form. */
 export default function FormikTextField({
   name,
+  label,
+  hint,
+  trailingButton,
   onChangeText,
-  ...fieldProps
-}: ComponentProps<typeof TextField> & { name: string }) {
+  ...inputProps
+}: FormikTextFieldProps) {
   const [{ value }, { error }, { setValue }] = useField<string>(name);
   const { submitCount, submitForm } = useFormikContext();
   return (
-    <TextField
-      value={value}
-      onChangeText={text => {
-        void setValue(text);
-        onChangeText?.(text);
-      }}
-      onSubmitEditing={
-        fieldProps.multiline ? undefined : () => void submitForm()
-      }
-      error={submitCount > 0 ? error : undefined}
-      {...fieldProps}
-    />
+    <Field label={label} hint={hint} error={submitCount > 0 ? error : null}>
+      {accessibility => (
+        <View style={styles.frame}>
+          <AppTextInput
+            {...accessibility}
+            value={value}
+            onChangeText={text => {
+              void setValue(text);
+              onChangeText?.(text);
+            }}
+            onSubmitEditing={
+              inputProps.multiline ? undefined : () => void submitForm()
+            }
+            style={!!trailingButton && styles.insetInput}
+            {...inputProps}
+          />
+          {trailingButton && (
+            <View style={styles.button}>{trailingButton}</View>
+          )}
+        </View>
+      )}
+    </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  insetInput: { paddingRight: SIZES.control },
+  button: { position: 'absolute', right: SPACING.xs },
+});

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import LoadingState from './LoadingState';
@@ -15,32 +16,25 @@ interface QueryBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders the loading, offline and error states of `query`. Cached data outlasts a failed refresh. */
-export default function QueryBoundary<Data>({
-  query,
-  children,
-}: QueryBoundaryProps<Data>) {
-  const { data, error, isFetching, refetch } = query;
-  if (error?.code === 'not_found') {
-    return (
-      <EmptyState icon="search" title="Not found" message={error.message} />
-    );
+/** True if the server has said that the resource is deleted or closed. */
+export function isUnavailable({ error }: QueryResult<unknown>): boolean {
+  return error?.code === 'not_found' || error?.code === 'template_closed';
+}
+
+function ErrorState({ error, isFetching, refetch }: QueryResult<unknown>) {
+  const { code, message } = error ?? {};
+  if (code === 'not_found') {
+    return <EmptyState icon="search" title="Not found" message={message} />;
   }
-  if (data !== undefined && error?.code !== 'template_closed') {
-    return children(data);
+  if (code === 'template_closed') {
+    return <EmptyState icon="lock" title="Closed" message={message} />;
   }
-  if (!error) {
-    return <LoadingState />;
-  }
-  if (error.code === 'template_closed') {
-    return <EmptyState icon="lock" title="Closed" message={error.message} />;
-  }
-  const isOffline = error.code === 'network_error';
+  const isOffline = code === 'network_error';
   return (
     <EmptyState
       icon={isOffline ? 'offline' : 'error'}
       title={isOffline ? 'This needs a connection' : 'This could not be loaded'}
-      message={error.message}
+      message={message}
     >
       <Button
         variant="tonal"
@@ -52,3 +46,23 @@ export default function QueryBoundary<Data>({
     </EmptyState>
   );
 }
+
+/** Renders the loading, offline and error states of `query`. Cached data outlasts a failed refresh. */
+export default function QueryBoundary<Data>({
+  query,
+  children,
+}: QueryBoundaryProps<Data>) {
+  const { data, error } = query;
+  if (data !== undefined && !isUnavailable(query)) {
+    return children(data);
+  }
+  return error ? (
+    <ScrollView contentContainerStyle={styles.error}>
+      <ErrorState {...query} />
+    </ScrollView>
+  ) : (
+    <LoadingState />
+  );
+}
+
+const styles = StyleSheet.create({ error: { flexGrow: 1 } });

@@ -3,7 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useGoBack } from '../navigation/useGoBack';
-import { defineStyles, SIZES, SPACING } from '../theme';
+import { useScreenFocus } from '../navigation/useScreenFocus';
+import { defineStyles, HEADING_MAX_FONT_SCALE, SIZES, SPACING } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import OfflineBanner from './OfflineBanner';
@@ -11,6 +12,10 @@ import OfflineBanner from './OfflineBanner';
 interface ScreenProps {
   /** The header's heading and the browser's page title. */
   title: string;
+  /** The form or survey that the screen is about; it leads the page title. */
+  subject?: string;
+  /** A smaller heading, for a header with many `actions`. */
+  isCompact?: boolean;
   /** Shown at the end of the header. */
   actions?: ReactNode;
   width?: 'column' | 'wideColumn';
@@ -18,19 +23,18 @@ interface ScreenProps {
   isTab?: boolean;
   /** False if `children` scroll by themselves; they then fill the screen without padding. */
   isScrollable?: boolean;
-  /** Fixed below the content. */
-  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a screen: safe area, header, offline banner, keyboard avoidance and column width. */
 export default function Screen({
   title,
+  subject,
+  isCompact,
   actions,
   width = 'column',
   isTab,
   isScrollable = true,
-  footer,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -38,11 +42,17 @@ export default function Screen({
   const goBack = useGoBack();
   const columnStyle = [styles.centered, styles[width]];
 
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const screenId = useScreenFocus();
+  const pageTitle = subject ? `${subject} · ${title}` : title;
+  useEffect(
+    () => navigation.setOptions({ title: pageTitle }),
+    [navigation, pageTitle],
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView
+        id={screenId}
         role="main"
         edges={isTab ? ['top', 'left', 'right'] : undefined}
         style={styles.expanded}
@@ -58,9 +68,9 @@ export default function Screen({
               />
             )}
             <AppText
-              variant="header"
+              variant={isCompact ? 'section' : 'header'}
               headingLevel={1}
-              numberOfLines={1}
+              maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}
               style={styles.title}
             >
               {title}
@@ -79,7 +89,6 @@ export default function Screen({
         ) : (
           <View style={[columnStyle, styles.expanded]}>{children}</View>
         )}
-        {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -95,7 +104,8 @@ const useStyles = defineStyles(palette => ({
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
-    padding: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   title: { flex: 1, paddingHorizontal: SPACING.sm },
   banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
@@ -106,5 +116,4 @@ const useStyles = defineStyles(palette => ({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xl,
   },
-  footer: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 }));

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ComponentRef } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { RADII, SIZES, SPACING } from '../theme';
 import AppIcon from './AppIcon';
 import AppTextInput from './AppTextInput';
@@ -15,9 +16,15 @@ export default function SearchField({
   value,
   onChangeText,
 }: SearchFieldProps) {
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const clearText = (): void => {
+    onChangeText('');
+    inputRef.current?.focus();
+  };
   return (
     <View style={styles.field}>
       <AppTextInput
+        ref={inputRef}
         label={label}
         placeholder={label}
         role="searchbox"
@@ -34,7 +41,7 @@ export default function SearchField({
         <IconButton
           icon="close"
           label="Clear search"
-          onPress={() => onChangeText('')}
+          onPress={clearText}
           style={styles.clearButton}
         />
       )}

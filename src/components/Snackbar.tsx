@@ -1,9 +1,10 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, RADII, SIZES, SPACING } from '../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Notification {
   message: string;
@@ -27,14 +28,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [notification, setNotification] = useState<Notification | null>(null);
   const action = notification?.action;
+  useAnnouncement(notification?.message);
 
   useEffect(() => {
     if (!notification) {
       return;
-    }
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(notification.message);
     }
     const timer = setTimeout(
       () => setNotification(null),

@@ -5,16 +5,10 @@ export default function TextField({
   label,
   hint,
   error,
-  containerStyle,
   ...inputProps
 }: FieldProps & AppTextInputProps) {
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={error}
-      containerStyle={containerStyle}
-    >
+    <Field label={label} hint={hint} error={error}>
       {accessibility => <AppTextInput {...accessibility} {...inputProps} />}
     </Field>
   );

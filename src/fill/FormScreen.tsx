@@ -1,8 +1,12 @@
 import type { FormDefinition, ResponseTarget } from '@inkfield/core';
 import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Banner from '../components/Banner';
-import QueryBoundary, { type QueryResult } from '../components/QueryBoundary';
+import QueryBoundary, {
+  isUnavailable,
+  type QueryResult,
+} from '../components/QueryBoundary';
 import Screen from '../components/Screen';
 import { hasTarget } from '../queue/localResponse';
 import { selectResponse } from '../queue/selectors';
@@ -17,6 +21,8 @@ interface FormScreenProps {
   /** A route parameter, so that a browser tab restores its own draft on reload. */
   responseId: string | undefined;
   onResponseChange: (responseId: string | undefined) => void;
+  /** Shown at the end of the header. */
+  actions?: ReactNode;
 }
 
 /** What the Fill and SharedFill screens have in common. */
@@ -25,17 +31,22 @@ export default function FormScreen({
   query,
   responseId,
   onResponseChange,
+  actions,
 }: FormScreenProps) {
   const isFocused = useIsFocused();
   const storedForm = useAppSelector(state => {
     const response = selectResponse(state, responseId);
     return response && hasTarget(response, target) ? response.form : undefined;
   });
-  const { code, message } = query.error ?? {};
-  const isUnavailable = code === 'template_closed' || code === 'not_found';
+  const message = query.error?.message;
   return (
-    <Screen title="Fill in" isScrollable={false}>
-      {storedForm && isUnavailable && !!message && (
+    <Screen
+      title="Fill in"
+      subject={query.data?.title}
+      actions={actions}
+      isScrollable={false}
+    >
+      {storedForm && isUnavailable(query) && !!message && (
         <Banner icon="lock" message={message} style={styles.banner} />
       )}
       <QueryBoundary

@@ -4,15 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BrandMark from '../components/BrandMark';
 import { defineStyles, SPACING } from '../theme';
 import NavigationItem from './NavigationItem';
-import type { HomeTabRoutes, StackRoutes } from './types';
+import type { HomeTabRoutes } from './types';
 import { useUnsentLink } from './useUnsentLink';
-
-const SETTINGS_ROUTE_NAMES: (keyof StackRoutes)[] = [
-  'Settings',
-  'Account',
-  'Support',
-  'DeletedTemplates',
-];
 
 function useTabLink(
   screen: keyof HomeTabRoutes,
@@ -75,7 +68,7 @@ export default function NavigationRail({
       <NavigationItem
         icon="settings"
         label="Settings"
-        isActive={SETTINGS_ROUTE_NAMES.some(name => name === activeRouteName)}
+        isActive={activeRouteName === 'Settings'}
         {...settingsLink}
       />
     </View>

@@ -58,7 +58,7 @@ export function DeleteAction({ responseId, onDeleted }: DeleteActionProps) {
 
   const confirmDeletion = async (): Promise<void> => {
     if (!(await deleteResponse(responseId)).error) {
-      showSnackbar({ message: 'Response deleted' });
+      showSnackbar({ message: 'The response has been deleted.' });
       onDeleted();
     }
   };

@@ -49,6 +49,7 @@ export default function AnalyticsScreen({
   return (
     <Screen
       title="Analytics"
+      subject={data?.analytics.title}
       width="wideColumn"
       isScrollable={false}
       actions={

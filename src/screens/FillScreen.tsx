@@ -4,6 +4,7 @@ import { useGetAccountQuery, usePlan } from '../api/account';
 import { useGetTemplateQuery } from '../api/templates';
 import FormScreen from '../fill/FormScreen';
 import type { ScreenProps } from '../navigation/types';
+import SubmittedResponseLink from '../records/SubmittedResponseLink';
 
 export default function FillScreen({ navigation, route }: ScreenProps<'Fill'>) {
   const { templateId, responseId } = route.params;
@@ -25,6 +26,9 @@ export default function FillScreen({ navigation, route }: ScreenProps<'Fill'>) {
       target={target}
       query={{ ...query, data: form }}
       responseId={responseId}
+      actions={
+        !!responseId && <SubmittedResponseLink responseId={responseId} />
+      }
       onResponseChange={id => navigation.setParams({ responseId: id })}
     />
   );

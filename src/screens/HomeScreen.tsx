@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useListTemplatesQuery } from '../api/templates';
 import OpenLinkDialog from '../auth/OpenLinkDialog';
-import WorkingCopyBanners from '../builder/WorkingCopyBanners';
 import Badge from '../components/Badge';
 import Button from '../components/Button';
 import IconButton from '../components/IconButton';
@@ -65,7 +64,6 @@ export default function HomeScreen({
       isTab
       isScrollable={false}
     >
-      <WorkingCopyBanners maxCount={2} style={styles.banner} />
       <QueryBoundary query={query}>
         {templates => (
           <TemplateList
@@ -92,7 +90,6 @@ export default function HomeScreen({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
   headerButton: { marginHorizontal: SPACING.sm },
   floatingButton: {
     position: 'absolute',

@@ -7,9 +7,8 @@ import AppText from '../components/AppText';
 import Row from '../components/Row';
 import Screen from '../components/Screen';
 import type { ScreenProps } from '../navigation/types';
+import { KIND_LABELS } from '../templates/kindLabels';
 import { SPACING } from '../theme';
-
-const KIND_LABELS = { form: 'Form', survey: 'Survey' };
 
 export default function NewTemplateScreen({
   route,

@@ -53,6 +53,7 @@ export default function ResponsesScreen({
   return (
     <Screen
       title="Responses"
+      subject={templateQuery.data?.title}
       width={isWide ? 'wideColumn' : 'column'}
       isScrollable={false}
     >

@@ -1,18 +1,16 @@
 import { LIMITS } from '@inkfield/core';
 import { useLinkProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useGetAccountQuery } from '../api/account';
 import AppIcon from '../components/AppIcon';
-import Card from '../components/Card';
 import ListRow from '../components/ListRow';
+import MenuCard from '../components/MenuCard';
 import QueryBoundary from '../components/QueryBoundary';
 import Screen from '../components/Screen';
 import DeleteAccountDialog from '../settings/DeleteAccountDialog';
 import LogoCard from '../settings/LogoCard';
 import PlanCard from '../settings/PlanCard';
 import SignOutDialog from '../settings/SignOutDialog';
-import { SPACING } from '../theme';
 
 export default function SettingsScreen() {
   const accountQuery = useGetAccountQuery();
@@ -28,7 +26,7 @@ export default function SettingsScreen() {
 
   return (
     <Screen title="Settings">
-      <Card style={styles.menu}>
+      <MenuCard>
         <ListRow
           icon="account"
           title="Account"
@@ -37,7 +35,7 @@ export default function SettingsScreen() {
         >
           {chevron}
         </ListRow>
-      </Card>
+      </MenuCard>
       <QueryBoundary query={accountQuery}>
         {account => (
           <>
@@ -46,7 +44,7 @@ export default function SettingsScreen() {
           </>
         )}
       </QueryBoundary>
-      <Card style={styles.menu}>
+      <MenuCard>
         <ListRow
           icon="undo"
           title="Recently deleted"
@@ -63,8 +61,8 @@ export default function SettingsScreen() {
         >
           {chevron}
         </ListRow>
-      </Card>
-      <Card style={styles.menu}>
+      </MenuCard>
+      <MenuCard>
         <ListRow
           icon="signOut"
           title="Sign out"
@@ -77,7 +75,7 @@ export default function SettingsScreen() {
           disabled={!user}
           onPress={() => setOpenDialog('delete')}
         />
-      </Card>
+      </MenuCard>
       {openDialog === 'signOut' && <SignOutDialog onClose={closeDialog} />}
       {openDialog === 'delete' && user && (
         <DeleteAccountDialog user={user} onClose={closeDialog} />
@@ -85,5 +83,3 @@ export default function SettingsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ menu: { gap: 0, padding: SPACING.xs } });

@@ -66,7 +66,10 @@ export default function SignInScreen() {
           submitLabel="Send code"
           onSubmit={requestCode}
         >
-          <EmailField onChange={setEmail} />
+          <EmailField
+            hint="We send a code that signs you in. You can then set a new password in Settings."
+            onChange={setEmail}
+          />
         </AuthForm>
       )}
       {step === 'verification' && (

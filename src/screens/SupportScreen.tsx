@@ -12,7 +12,7 @@ export default function SupportScreen() {
     <Screen title="Contact Support">
       <SettingsCard
         title="How can we help?"
-        description="We reply within 24 hours, to your account's e-mail address."
+        description="We reply within 24 hours, to your account’s e-mail address."
       >
         <SupportForm />
       </SettingsCard>

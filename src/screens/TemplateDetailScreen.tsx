@@ -6,6 +6,7 @@ import Row from '../components/Row';
 import Screen from '../components/Screen';
 import type { ScreenProps } from '../navigation/types';
 import { useRefetchOnFocus } from '../navigation/useRefetchOnFocus';
+import { KIND_LABELS } from '../templates/kindLabels';
 import NotificationSetting from '../templates/NotificationSetting';
 import QuestionOutline from '../templates/QuestionOutline';
 import StatusChip, { STATUS_DESCRIPTIONS } from '../templates/StatusChip';
@@ -20,10 +21,17 @@ export default function TemplateDetailScreen({
   const query = useGetTemplateQuery(route.params.templateId);
   useRefetchOnFocus(query);
   return (
-    <Screen title={query.data?.title ?? 'Form'} width="wideColumn">
+    <Screen
+      title={KIND_LABELS[query.data?.kind ?? 'form']}
+      subject={query.data?.title}
+      width="wideColumn"
+    >
       <QueryBoundary query={query}>
         {template => (
           <>
+            <AppText variant="emptyTitle" headingLevel={2}>
+              {template.title}
+            </AppText>
             <Row>
               <StatusChip status={template.status} />
               <AppText variant="hint" color="onSurfaceVariant">

@@ -44,7 +44,7 @@ export default function DeleteAccountDialog({
   return (
     <ConfirmDialog
       title="Delete your account?"
-      message={`This removes ${email} with all its forms, surveys, responses, photos and videos, and cannot be undone. Responses that you gave to other people's forms stay with them.`}
+      message={`This removes ${email} with all its forms, surveys, responses, photos and videos, and cannot be undone. Responses that you gave to other people’s forms stay with them.`}
       confirmLabel="Delete account"
       isDestructive
       isLoading={deletion.isLoading || deletion.isSuccess}

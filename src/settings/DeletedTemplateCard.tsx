@@ -10,6 +10,7 @@ import Card from '../components/Card';
 import ErrorBanner from '../components/ErrorBanner';
 import Row from '../components/Row';
 import { useSnackbar } from '../components/Snackbar';
+import { KIND_LABELS } from '../templates/kindLabels';
 import { useTemplateAction } from '../templates/useTemplateAction';
 
 export default function DeletedTemplateCard({
@@ -32,8 +33,7 @@ export default function DeletedTemplateCard({
         <View style={styles.text}>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="hint" color="onSurfaceVariant">
-            {kind === 'form' ? 'Form' : 'Survey'} ·{' '}
-            {formatCount(responseCount, 'response')}
+            {KIND_LABELS[kind]} · {formatCount(responseCount, 'response')}
           </AppText>
           {!!deletedAt && (
             <AppText variant="hint" color="onSurfaceVariant">

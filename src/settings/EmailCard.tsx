@@ -1,10 +1,10 @@
 import type { User } from '@inkfield/core';
+import { useCodeDialog } from '../auth/useCodeDialog';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Chip from '../components/Chip';
 import Row from '../components/Row';
 import SettingsCard from './SettingsCard';
-import { useCodeDialog } from './useCodeDialog';
 
 export default function EmailCard({
   user: { email, isEmailVerified },

@@ -7,12 +7,12 @@ import {
   useGetPasswordPolicyQuery,
 } from '../api/account';
 import { PasswordField } from '../auth/fields';
+import { useCodeDialog } from '../auth/useCodeDialog';
 import Button from '../components/Button';
 import { useSnackbar } from '../components/Snackbar';
 import { useSession } from '../store/hooks';
 import SettingsCard from './SettingsCard';
 import SubmitRow from './SubmitRow';
-import { useCodeDialog } from './useCodeDialog';
 
 const EMPTY_PASSWORDS = { currentPassword: '', newPassword: '' };
 type Passwords = typeof EMPTY_PASSWORDS;

@@ -1,6 +1,8 @@
 import type { Template } from '@inkfield/core';
-import { useLinkProps } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useGetAccountQuery } from '../api/account';
 import { useSetResponseNotificationsMutation } from '../api/templates';
+import { useCodeDialog } from '../auth/useCodeDialog';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import Card from '../components/Card';
@@ -13,24 +15,38 @@ export default function NotificationSetting({
   template: Template;
 }) {
   const [setNotifications, { error }] = useSetResponseNotificationsMutation();
-  const accountLink = useLinkProps({ screen: 'Account' });
+  const { data: user } = useGetAccountQuery();
+  const codeDialog = useCodeDialog(user?.email ?? '');
+  const needsVerification = error?.code === 'email_unverified';
   const toggleNotifications = (): void =>
     void setNotifications({ id, notifyOnResponse: !notifyOnResponse });
+  const retryAfterVerification = useEffectEvent(() => {
+    if (needsVerification) {
+      toggleNotifications();
+    }
+  });
+  useEffect(() => {
+    if (user?.isEmailVerified) {
+      retryAfterVerification();
+    }
+  }, [user?.isEmailVerified]);
+
   return (
     <Card>
       <SwitchRow
         label="E-mail me new responses"
-        hint="Each comes with its PDF. Bursts are combined into one e-mail."
+        hint="Each comes with its PDF. Several in a row come as one e-mail."
         value={notifyOnResponse}
         onChange={toggleNotifications}
       />
-      {error?.code === 'email_unverified' ? (
+      {needsVerification ? (
         <Banner icon="mail" message={error.message ?? ''}>
-          <Button variant="text" label="Verify" {...accountLink} />
+          <Button variant="text" label="Verify" {...codeDialog.buttonProps} />
         </Banner>
       ) : (
         <ErrorBanner error={error} onRetry={toggleNotifications} />
       )}
+      {codeDialog.element}
     </Card>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  canEditTemplate,
-  formatNumber,
-  LIMITS,
-  type Template,
-} from '@inkfield/core';
+import { canEditTemplate, formatNumber, type Template } from '@inkfield/core';
 import {
   StackActions,
   useLinkProps,
@@ -12,23 +7,21 @@ import {
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePlan } from '../api/account';
-import { useDeleteTemplateMutation } from '../api/templates';
 import UpgradePrompt from '../billing/UpgradePrompt';
 import Button from '../components/Button';
-import Card from '../components/Card';
 import Chip from '../components/Chip';
-import ConfirmDialog from '../components/ConfirmDialog';
 import ErrorBanner from '../components/ErrorBanner';
 import ListRow from '../components/ListRow';
+import MenuCard from '../components/MenuCard';
 import Row from '../components/Row';
-import { useGoBack } from '../navigation/useGoBack';
-import { SPACING } from '../theme';
+import { useSnackbar } from '../components/Snackbar';
+import DeleteTemplateDialog from './DeleteTemplateDialog';
 import { useTemplateAction } from './useTemplateAction';
 
 export default function TemplateActions({ template }: { template: Template }) {
   const { id: templateId, kind } = template;
   const navigation = useNavigation();
-  const goBack = useGoBack();
+  const showSnackbar = useSnackbar();
   const plan = usePlan();
   const params = { templateId };
   const fillLink = useLinkProps({ screen: 'Fill', params });
@@ -36,7 +29,6 @@ export default function TemplateActions({ template }: { template: Template }) {
   const responsesLink = useLinkProps({ screen: 'Responses', params });
   const analyticsLink = useLinkProps({ screen: 'Analytics', params });
   const duplication = useTemplateAction(templateId, 'duplicate');
-  const [deleteTemplate, deletion] = useDeleteTemplateMutation();
   const [openDialog, setOpenDialog] = useState<'upgrade' | 'delete' | null>(
     null,
   );
@@ -46,6 +38,7 @@ export default function TemplateActions({ template }: { template: Template }) {
   const duplicateTemplate = async (): Promise<void> => {
     const copy = await duplication.runAction();
     if (copy) {
+      showSnackbar({ message: `The ${kind} has been duplicated.` });
       navigation.dispatch(
         StackActions.replace('TemplateDetail', { templateId: copy.id }),
       );
@@ -71,7 +64,7 @@ export default function TemplateActions({ template }: { template: Template }) {
           style={styles.button}
         />
       </Row>
-      <Card style={styles.menu}>
+      <MenuCard>
         <ListRow icon="responses" title="Responses" {...responsesLink}>
           <Chip tone="info" label={formatNumber(template.responseCount)} />
         </ListRow>
@@ -101,7 +94,7 @@ export default function TemplateActions({ template }: { template: Template }) {
           isDestructive
           onPress={() => setOpenDialog('delete')}
         />
-      </Card>
+      </MenuCard>
       {duplication.error?.code === 'question_limit' ? (
         <UpgradePrompt feature="questions" onClose={duplication.clearError} />
       ) : (
@@ -111,20 +104,7 @@ export default function TemplateActions({ template }: { template: Template }) {
         <UpgradePrompt feature="sharedEditing" onClose={closeDialog} />
       )}
       {openDialog === 'delete' && (
-        <ConfirmDialog
-          title={`Delete this ${kind}?`}
-          message={`Its links stop working now. You can restore it from Settings for ${LIMITS.deletedTemplateRetentionDays} days; after that it is removed with its responses.`}
-          confirmLabel="Delete"
-          isDestructive
-          isLoading={deletion.isLoading}
-          errorMessage={deletion.error?.message}
-          onConfirm={() =>
-            void deleteTemplate(templateId).then(
-              ({ error }) => !error && goBack(),
-            )
-          }
-          onClose={closeDialog}
-        />
+        <DeleteTemplateDialog template={template} onClose={closeDialog} />
       )}
     </>
   );
@@ -132,5 +112,4 @@ export default function TemplateActions({ template }: { template: Template }) {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, flexBasis: 120 },
-  menu: { gap: 0, padding: SPACING.xs },
 });

@@ -1,14 +1,13 @@
-import {
-  foldSearchText,
-  type TemplateKind,
-  type TemplateSummary,
-} from '@inkfield/core';
+import { type TemplateKind, type TemplateSummary } from '@inkfield/core';
 import { useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import WorkingCopyBanners from '../builder/WorkingCopyBanners';
 import EmptyState from '../components/EmptyState';
 import SearchField from '../components/SearchField';
+import { usePullToRefresh } from '../components/usePullToRefresh';
 import { SIZES, SPACING } from '../theme';
 import { useIsWide } from '../theme/useIsWide';
+import { filterBySearch } from '../utils/filterBySearch';
 import TemplateListItem, { TemplateTableHeader } from './TemplateListItem';
 
 const EMPTY_MESSAGES: Record<TemplateKind, string> = {
@@ -29,53 +28,55 @@ export default function TemplateList({
 }: TemplateListProps) {
   const isWide = useIsWide();
   const [search, setSearch] = useState('');
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const searchTerms = foldSearchText(useDeferredValue(search)).split(' ');
+  const deferredSearch = useDeferredValue(search);
+  const refreshProps = usePullToRefresh(onRefresh);
 
-  if (templates.length === 0) {
-    return (
-      <EmptyState
-        icon={kind}
-        title={`No ${kind}s yet. Create one.`}
-        message={EMPTY_MESSAGES[kind]}
-      />
-    );
-  }
-  const matches = templates.filter(({ title }) =>
-    searchTerms.every(term => foldSearchText(title).includes(term)),
+  const hasTemplates = templates.length > 0;
+  const emptyState = hasTemplates ? (
+    <EmptyState
+      icon="search"
+      title={`No ${kind}s match`}
+      message="Try other words."
+    />
+  ) : (
+    <EmptyState
+      icon={kind}
+      title={`No ${kind}s yet. Create one.`}
+      message={EMPTY_MESSAGES[kind]}
+    />
+  );
+  const matches = filterBySearch(
+    templates,
+    deferredSearch,
+    ({ title }) => title,
   );
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label={`Search ${kind}s`}
-          value={search}
-          onChangeText={setSearch}
-        />
-      </View>
+      {hasTemplates && (
+        <View style={styles.search}>
+          <SearchField
+            label={`Search ${kind}s`}
+            value={search}
+            onChangeText={setSearch}
+          />
+        </View>
+      )}
       <FlatList
         data={matches}
         renderItem={({ item }) => (
           <TemplateListItem template={item} isWide={isWide} />
         )}
         ListHeaderComponent={
-          isWide && matches.length > 0 ? TemplateTableHeader : undefined
+          <>
+            <WorkingCopyBanners maxCount={2} style={styles.banner} />
+            {isWide && matches.length > 0 && <TemplateTableHeader />}
+          </>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={`No ${kind}s match`}
-            message="Try other words."
-          />
-        }
+        ListEmptyComponent={emptyState}
         initialNumToRender={16}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-        refreshing={isRefreshing}
-        onRefresh={() => {
-          setIsRefreshing(true);
-          void onRefresh().finally(() => setIsRefreshing(false));
-        }}
+        {...refreshProps}
         contentContainerStyle={styles.list}
       />
     </>
@@ -84,11 +85,11 @@ export default function TemplateList({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  banner: { marginTop: SPACING.sm },
   list: {
     flexGrow: 1,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.sm,
     paddingBottom: SIZES.control + SPACING.xl,
   },
 });

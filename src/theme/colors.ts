@@ -16,7 +16,8 @@ export const LIGHT_PALETTE = {
   errorContainer: '#F8E1E4',
   success: '#466635',
   successContainer: '#E1ECD8',
-  stateLayer: '#2E344014',
+  // Tinted, since a grey layer gives a hovered card the colour of `background`.
+  stateLayer: '#88C0D03D',
   scrim: '#0D11178F',
 };
 

@@ -22,6 +22,9 @@ export const SIZES = {
   wideBreakpoint: 900,
 } as const;
 
+/** Text that is already large follows a phone's text size only this far. */
+export const HEADING_MAX_FONT_SCALE = 1.4;
+
 export const TYPOGRAPHY = {
   wordmark: {
     fontSize: 48,

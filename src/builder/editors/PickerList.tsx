@@ -1,10 +1,10 @@
-import { foldSearchText } from '@inkfield/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { AppIconName } from '../../components/AppIcon';
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import SearchField from '../../components/SearchField';
+import { filterBySearch } from '../../utils/filterBySearch';
 
 const MAX_VISIBLE_COUNT = 30;
 
@@ -30,11 +30,11 @@ export default function PickerList<Value>({
   onClose,
 }: PickerListProps<Value>) {
   const [searchText, setSearchText] = useState('');
-  const terms = foldSearchText(searchText).split(' ');
-  const matches = items.filter(({ title, subtitle = '' }) => {
-    const text = foldSearchText(`${title} ${subtitle}`);
-    return terms.every(term => text.includes(term));
-  });
+  const matches = filterBySearch(
+    items,
+    searchText,
+    ({ title, subtitle = '' }) => `${title} ${subtitle}`,
+  );
   return (
     <>
       {items.length > MAX_VISIBLE_COUNT && (

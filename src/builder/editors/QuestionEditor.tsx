@@ -16,6 +16,7 @@ import ConditionEditor from './ConditionEditor';
 import QuestionActions from './QuestionActions';
 import SettingEditors from './SettingEditors';
 import type { EditorProps } from './types';
+import WrappingTextField from './WrappingTextField';
 
 interface QuestionEditorProps {
   question: EditableQuestion;
@@ -67,16 +68,13 @@ export default function QuestionEditor({
 
   return (
     <View style={styles.editor}>
-      <TextField
-        {...AUTO_HEIGHT_PROPS}
+      <WrappingTextField
         ref={labelRef}
         label={isSection ? 'Section title' : 'Question'}
-        submitBehavior="blurAndSubmit"
+
         error={errors.label}
         value={question.label}
-        onChangeText={text =>
-          onChange({ label: text.replace(/\n+$/, '').replace(/[\n\t]+/g, ' ') })
-        }
+        onChangeText={text => onChange({ label: text })}
       />
       {!isSection && <AnswerFields {...editorProps} />}
       <Button

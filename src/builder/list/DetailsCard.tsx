@@ -3,7 +3,9 @@ import Card from '../../components/Card';
 import Field from '../../components/Field';
 import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
+import { KIND_LABELS } from '../../templates/kindLabels';
 import { AUTO_HEIGHT_PROPS } from '../editors/autoHeight';
+import WrappingTextField from '../editors/WrappingTextField';
 import type { TemplateDetails } from '../model/editableTemplate';
 import { validateDetail } from '../model/validation';
 import {
@@ -13,8 +15,8 @@ import {
 } from '../state/builderStore';
 
 const KIND_OPTIONS = [
-  { value: 'form', label: 'Form' },
-  { value: 'survey', label: 'Survey' },
+  { value: 'form', label: KIND_LABELS.form },
+  { value: 'survey', label: KIND_LABELS.survey },
 ] as const;
 
 const KIND_HINTS = {
@@ -33,7 +35,7 @@ export default memo(function DetailsCard() {
   };
   return (
     <Card>
-      <TextField
+      <WrappingTextField
         label="Title"
         autoComplete="off"
         error={showsErrors ? validateDetail('title', title) : null}

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useRequestCodeMutation } from '../api/auth';
-import CodeForm from '../auth/CodeForm';
 import Dialog from '../components/Dialog';
 import ErrorBanner from '../components/ErrorBanner';
 import { useSession } from '../store/hooks';
+import CodeForm from './CodeForm';
 
 interface CodeDialog {
   /** The props of the button that mails a code. */

@@ -1,0 +1,2 @@
+/** A browser announces `aria-live` regions itself. */
+export function useAnnouncement(): void {}

@@ -1,8 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { publishAnsweredSurvey } from '../test/analytics';
 import { readPdf } from '../test/readPdf';
+import { downloadByClick } from './support/download';
 import { expect, signIn, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 // Chromium reports this zone by its legacy name, Asia/Calcutta.
 test.use({ timezoneId: 'Asia/Kolkata' });
@@ -43,11 +44,11 @@ test('a bar chosen by keyboard filters the charts and the PDF, and survives a re
   await page.reload();
   await expect(filteredBar).toBeVisible();
 
-  const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export PDF' }).click();
-  const download = await downloadPromise;
-  expect(download.suggestedFilename()).toBe('Tenant survey - Report.pdf');
-  const { text } = readPdf(await readFile(await download.path()));
+  const { fileName, content } = await downloadByClick(
+    getButton(page, 'Export PDF'),
+  );
+  expect(fileName).toBe('Tenant survey - Report.pdf');
+  const { text } = readPdf(content);
   expect(text).toMatch(/Rated 5\s+1\s+50%/);
   expect(text).not.toContain('Remark 2');
 

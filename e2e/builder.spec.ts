@@ -3,13 +3,12 @@ import { buildTemplateInput, buildTextQuestions } from '../test/factories';
 import {
   addQuestion,
   buildForm,
-  getButton,
-  getTextbox,
   openNewForm,
   publishForm,
   saveForm,
 } from './support/builder';
 import { expect, signIn, test } from './support/fixtures';
+import { getButton, getTextbox } from './support/locators';
 
 async function fetchQuestions(owner, templateId) {
   return (await owner.client.get(`/templates/${templateId}`)).data.questions;

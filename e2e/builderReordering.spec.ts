@@ -1,7 +1,7 @@
 import { createTemplate } from '../test/apiClient';
 import { buildTemplateInput, buildTextQuestions } from '../test/factories';
-import { getButton } from './support/builder';
 import { expect, signIn, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const MOVE_STEP_COUNT = 20;
 

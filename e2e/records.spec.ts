@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { insertGeneratedResponses } from '../dev/bulkResponses';
 import { submitAnswers } from '../test/apiClient';
 import { readPdf } from '../test/readPdf';
@@ -10,26 +9,14 @@ import {
   SIGNATURE_SIZE,
   submitFullRecord,
 } from '../test/records';
+import { downloadByClick } from './support/download';
 import { expect, signIn, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 let record;
 test.beforeEach(async ({ server, owner }) => {
   record = await submitFullRecord(server, owner);
 });
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-
-async function downloadByClick(control) {
-  const [download] = await Promise.all([
-    control.page().waitForEvent('download'),
-    control.click(),
-  ]);
-  return {
-    fileName: download.suggestedFilename(),
-    content: await readFile(await download.path()),
-  };
-}
 
 test('acceptance check 8: Secure link revoke', async ({
   page,

@@ -7,8 +7,9 @@ import {
 } from '../test/apiClient';
 import { buildTemplateInput, buildTextQuestions } from '../test/factories';
 import { createPng } from '../test/mediaUpload';
-import { getButton, getTextbox, saveForm } from './support/builder';
+import { saveForm } from './support/builder';
 import { expect, signIn, test } from './support/fixtures';
+import { getButton, getTextbox } from './support/locators';
 
 function publishForm(owner) {
   return publishTemplate(owner, buildTemplateInput(buildTextQuestions(1)));

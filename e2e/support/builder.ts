@@ -4,7 +4,8 @@ import {
   type QuestionType,
   type TemplateInput,
 } from '@inkfield/core';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { getButton, getTextbox } from './locators';
 
 const TYPE_TITLES: Record<QuestionType, string | RegExp> = {
   shortText: 'Short text',
@@ -19,14 +20,6 @@ const TYPE_TITLES: Record<QuestionType, string | RegExp> = {
   signature: 'Signature',
   section: /^Section/,
 };
-
-export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getTextbox(scope: Page | Locator, name: string) {
-  return scope.getByRole('textbox', { name, exact: true });
-}
 
 /** Goes from Home's "+" to the builder. `starterTitle` is a starter's title or "Blank form". */
 export async function openNewForm(page: Page, starterTitle = 'Blank form') {

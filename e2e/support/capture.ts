@@ -43,6 +43,14 @@ export async function pickFiles(question: Locator, files: Files) {
   await chooser.setFiles(files);
 }
 
+export async function pickPhoto(question: Locator) {
+  await pickFiles(question, {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createJpeg(),
+  });
+}
+
 /** Draws in the open Drawing Editor or Signature Pad. */
 export async function drawStroke(page: Page, points = CENTER_LINE) {
   const { x, y, width, height } = await page
@@ -78,14 +86,7 @@ export async function attachPhoto(
   question: Locator,
   { file, points }: { file?: Files; points?: number[][] } = {},
 ) {
-  await pickFiles(
-    question,
-    file ?? {
-      name: 'photo.jpg',
-      mimeType: 'image/jpeg',
-      buffer: await createJpeg(),
-    },
-  );
+  await (file ? pickFiles(question, file) : pickPhoto(question));
   if (points) {
     await drawStroke(question.page(), points);
   }

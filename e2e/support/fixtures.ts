@@ -7,6 +7,7 @@ import {
   type TestOwner,
 } from '../../test/apiClient';
 import { startFakeServer, type FakeServer } from '../../test/fakeServer';
+import { getHeading, getTextbox } from './locators';
 
 export { expect };
 
@@ -40,15 +41,17 @@ export const test = baseTest.extend<
   },
 });
 
+export async function submitSignIn(page: Page, owner: TestOwner) {
+  await getTextbox(page, 'E-mail address').fill(owner.user.email);
+  await getTextbox(page, 'Password').fill(TEST_PASSWORD);
+  await page.keyboard.press('Enter');
+}
+
 /** Signs in through the Sign in screen, then opens `pathname`. */
 export async function signIn(page: Page, owner: TestOwner, pathname?: string) {
   await page.goto('/app/sign-in');
-  await page.getByLabel('E-mail address').fill(owner.user.email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
-  await page.keyboard.press('Enter');
-  await expect(
-    page.getByRole('heading', { name: 'Forms', exact: true }),
-  ).toBeVisible();
+  await submitSignIn(page, owner);
+  await expect(getHeading(page, 'Forms')).toBeVisible();
   if (pathname) {
     await page.goto(pathname);
   }

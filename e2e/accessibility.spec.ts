@@ -1,0 +1,106 @@
+import AxeBuilder from '@axe-core/playwright';
+import { publishTemplate } from '../test/apiClient';
+import { buildQuestion, buildTemplateInput } from '../test/factories';
+import { expect, test } from './support/fixtures';
+import { getVisibleText } from './support/locators';
+import { SCREEN_TOURS } from './support/screenTours';
+
+const VIEWPORTS = {
+  phone: { width: 320, height: 640 },
+  wide: { width: 1440, height: 900 },
+};
+
+function collectConsoleErrors(page) {
+  const errors = [];
+  page.on('pageerror', error => errors.push(error.message));
+  page.on('console', message => {
+    const { url } = message.location();
+    // Chromium logs the HTTP status of the pages for a closed form and an unknown record.
+    const isPageStatus =
+      /\/[fr]\/[\w-]+$/.test(url) && /status of 4\d\d/.test(message.text());
+    if (message.type() === 'error' && !isPageStatus) {
+      errors.push(`${message.text()} url=${url}`);
+    }
+  });
+  return errors;
+}
+
+async function listViolations(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  // The default mode opens a second page for each analysis, which only frames need.
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  // The themes differ only in their colours.
+  const { violations } = await (
+    colorScheme === 'dark'
+      ? axe.withRules(['color-contrast', 'link-in-text-block'])
+      : axe
+  ).analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`),
+  );
+}
+
+for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
+  test.describe(`at ${sizeName} size`, () => {
+    test.use({ viewport });
+
+    for (const [tourName, visitScreens] of Object.entries(SCREEN_TOURS)) {
+      test(`no axe-core violation or console error in ${tourName}`, async ({
+        page,
+        owner,
+        server,
+      }) => {
+        test.slow();
+        const consoleErrors = collectConsoleErrors(page);
+        const checkScreen = async (screenName, expectedText) => {
+          await expect(getVisibleText(page, expectedText)).toBeVisible();
+          const violations = [
+            ...(await listViolations(page, 'dark')),
+            ...(await listViolations(page, 'light')),
+          ];
+          expect.soft(violations, screenName).toEqual([]);
+        };
+
+        await visitScreens({ page, owner, server, checkScreen });
+
+        expect(consoleErrors).toEqual([]);
+      });
+    }
+  });
+}
+
+test('a word wider than a 320 px screen wraps wherever it is shown', async ({
+  page,
+  owner,
+}) => {
+  const word = 'W'.repeat(60);
+  const { id, shareUrl } = await publishTemplate(
+    owner,
+    buildTemplateInput(
+      [
+        buildQuestion('singleChoice', {
+          label: word,
+          required: true,
+          options: [word, 'No'],
+        }),
+      ],
+      { title: word },
+    ),
+  );
+  await page.setViewportSize(VIEWPORTS.phone);
+  await signIn(page, owner);
+
+  for (const url of ['/app/forms', `/app/forms/${id}`, shareUrl]) {
+    await page.goto(url);
+    await expect(getVisibleText(page, word)).toBeVisible();
+    const rightEdges = await page
+      .getByRole('main')
+      .getByText(/./)
+      .evaluateAll(elements =>
+        elements.map(element => element.getBoundingClientRect().right),
+      );
+    expect(Math.max(...rightEdges), url).toBeLessThanOrEqual(
+      VIEWPORTS.phone.width,
+    );
+  }
+});

@@ -5,23 +5,13 @@ import type {
   Template,
 } from '@inkfield/core';
 import {
-  grantPremium,
   publishTemplate,
-  signUpOwner,
   submitAnswers,
   unwrapReply,
   type TestOwner,
 } from './apiClient';
 import { buildQuestion, buildTemplateInput } from './factories';
 import type { FakeServer } from './fakeServer';
-
-export async function signUpPremiumOwner(
-  server: FakeServer,
-): Promise<TestOwner> {
-  const owner = await signUpOwner(server);
-  await grantPremium(server, owner);
-  return owner;
-}
 
 export function publishSurvey(
   owner: TestOwner,

@@ -93,6 +93,13 @@ export async function publishTemplate(
   );
 }
 
+export async function fetchTemplate(
+  { client }: TestOwner,
+  { id }: { id: string },
+): Promise<Template> {
+  return unwrapReply(await client.get<Template>(`/templates/${id}`));
+}
+
 export interface StartedResponse {
   id: string;
   responseToken: string;

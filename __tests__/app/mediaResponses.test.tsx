@@ -9,13 +9,14 @@ import {
   finishDrawing,
   layOutDrawing,
   queuePickedFiles,
+  recordVideo,
+  takePhoto,
 } from '../../test/app/capture';
 import { startFakeServer } from '../../test/app/fakeServer';
 import { pressButton } from '../../test/app/interactions';
 import { renderApp } from '../../test/app/renderApp';
 import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { createRotatedPhoto, decodeImage } from '../../test/imagePixels';
-import { createJpeg, readFixture } from '../../test/mediaUpload';
 import { downloadMedia, fetchLatestResponse } from '../../test/submittedRecord';
 
 let server;
@@ -43,22 +44,6 @@ async function submitResponse(template) {
   await pressButton('Submit');
   await screen.findByText('Response submitted');
   return fetchLatestResponse(owner, template.id);
-}
-
-async function recordVideo() {
-  queuePickedFiles({
-    content: readFixture('10-seconds.mp4'),
-    type: 'video/mp4',
-    duration: 10,
-  });
-  await pressButton('Record video');
-  await screen.findByRole('button', { name: 'Remove video' });
-}
-
-async function takePhoto() {
-  queuePickedFiles({ content: await createJpeg() });
-  await pressButton('Take photo');
-  await finishDrawing('Save');
 }
 
 test('acceptance check 4: Video answer', async () => {

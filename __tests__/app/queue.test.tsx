@@ -13,7 +13,7 @@ import {
   TEST_PASSWORD,
   unwrapReply,
 } from '../../test/apiClient';
-import { finishDrawing, queuePickedFiles } from '../../test/app/capture';
+import { recordVideo, takePhoto } from '../../test/app/capture';
 import {
   deviceStorage,
   listDeviceFiles,
@@ -29,7 +29,6 @@ import { reportNetworkState } from '../../test/app/network';
 import { renderApp } from '../../test/app/renderApp';
 import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { startFaultProxy } from '../../test/faultProxy';
-import { createJpeg, readFixture } from '../../test/mediaUpload';
 import { listStoredResponses } from '../../test/storedResponses';
 
 const UNSENT_PATH = '/app/unsent';
@@ -71,19 +70,6 @@ async function restartApp(path, session) {
 async function startDraft(session) {
   await renderApp(proxy, { path: linkPath, session });
   await fillField('Site', 'Depot');
-}
-
-async function takePhoto() {
-  const [path] = queuePickedFiles({ content: await createJpeg() });
-  await pressButton('Take photo');
-  await finishDrawing('Save');
-  return path;
-}
-
-async function recordVideo(content = readFixture('h264.mp4')) {
-  queuePickedFiles({ content, type: 'video/mp4', duration: 2 });
-  await pressButton('Record video');
-  await screen.findByRole('button', { name: 'Remove video' });
 }
 
 async function submitForm(expectedTitle = 'Response submitted') {

@@ -4,11 +4,11 @@ import {
   fetchAnalytics,
   publishSurvey,
   replaceQuestions,
-  signUpPremiumOwner,
 } from '../../test/analytics';
 import {
   createClient,
   signUpOwner,
+  signUpPremiumOwner,
   startResponse,
   submitAnswers,
   unwrapReply,

@@ -2,10 +2,10 @@ import {
   fetchAnalytics,
   publishSurvey,
   replaceQuestions,
-  signUpPremiumOwner,
 } from '../../test/analytics';
 import {
   createClient,
+  signUpPremiumOwner,
   startResponse,
   submitAnswers,
   unwrapReply,

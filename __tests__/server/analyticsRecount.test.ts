@@ -3,9 +3,8 @@ import {
   fetchAnalytics,
   publishSurvey,
   replaceQuestions,
-  signUpPremiumOwner,
 } from '../../test/analytics';
-import { submitAnswers } from '../../test/apiClient';
+import { signUpPremiumOwner, submitAnswers } from '../../test/apiClient';
 import { buildQuestion } from '../../test/factories';
 import { startFakeServer } from '../../test/fakeServer';
 

@@ -1,7 +1,7 @@
 import type { Question, Template } from '@inkfield/core';
 import { screen } from '@testing-library/react-native';
 import type { AppServices } from '../../src/platform/types';
-import { createTemplate, unwrapReply, type TestOwner } from '../apiClient';
+import { createTemplate, type TestOwner } from '../apiClient';
 import { buildTemplateInput } from '../factories';
 import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
@@ -19,13 +19,6 @@ export async function openBuilder(
   });
   await screen.findByDisplayValue(template.title);
   return { template, services };
-}
-
-export async function fetchTemplate(
-  { client }: TestOwner,
-  { id }: { id: string },
-): Promise<Template> {
-  return unwrapReply(await client.get<Template>(`/templates/${id}`));
 }
 
 export async function saveEdits(): Promise<void> {

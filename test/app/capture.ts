@@ -12,6 +12,7 @@ import {
   type Asset,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import { createJpeg, readFixture } from '../mediaUpload';
 import { pressButton } from './interactions';
 
 type RelativePoint = readonly [xRatio: number, yRatio: number];
@@ -103,4 +104,20 @@ export async function finishDrawing(
       throw new Error(`The editor is still open after ${buttonName}`);
     }
   });
+}
+
+/** Attaches a photo without drawing on it, and returns the path of the picker's copy. */
+export async function takePhoto(): Promise<string | undefined> {
+  const [path] = queuePickedFiles({ content: await createJpeg() });
+  await pressButton('Take photo');
+  await finishDrawing('Save');
+  return path;
+}
+
+export async function recordVideo(
+  content = readFixture('10-seconds.mp4'),
+): Promise<void> {
+  queuePickedFiles({ content, type: 'video/mp4', duration: 10 });
+  await pressButton('Record video');
+  await screen.findByRole('button', { name: 'Remove video' });
 }

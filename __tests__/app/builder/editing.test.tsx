@@ -3,12 +3,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import * as appTextModule from '../../../src/components/AppText';
 import { MEDIA_DIRECTORY } from '../../../src/platform/native/mediaPaths';
-import { grantPremium, signUpOwner } from '../../../test/apiClient';
 import {
   fetchTemplate,
-  openBuilder,
-  saveEdits,
-} from '../../../test/app/builder';
+  grantPremium,
+  signUpOwner,
+} from '../../../test/apiClient';
+import { openBuilder, saveEdits } from '../../../test/app/builder';
 import { drawStroke, finishDrawing } from '../../../test/app/capture';
 import { startFakeServer } from '../../../test/app/fakeServer';
 import {

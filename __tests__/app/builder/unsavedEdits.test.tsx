@@ -3,12 +3,12 @@ import {
   getWorkingCopyKey,
   listWorkingCopies,
 } from '../../../src/builder/state/workingCopy';
-import { signUpOwner, TEST_PASSWORD } from '../../../test/apiClient';
 import {
   fetchTemplate,
-  openBuilder,
-  saveEdits,
-} from '../../../test/app/builder';
+  signUpOwner,
+  TEST_PASSWORD,
+} from '../../../test/apiClient';
+import { openBuilder, saveEdits } from '../../../test/app/builder';
 import { startFakeServer } from '../../../test/app/fakeServer';
 import {
   fillField,

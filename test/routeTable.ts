@@ -154,7 +154,12 @@ export const ROUTE_TABLE: [
   [
     'POST /templates',
     'account',
-    () => ({ json: buildTemplateInput([buildQuestion('multiChoice')]) }),
+    () => ({
+      json: {
+        ...buildTemplateInput([buildQuestion('multiChoice')]),
+        idempotencyKey: randomUUID(),
+      },
+    }),
   ],
   [
     'GET /templates',

@@ -54,6 +54,17 @@ test('a ticket is mailed to support with the user as Reply-To, despite a mail ou
   });
 });
 
+test('sending the message of an open ticket again returns that ticket', async () => {
+  const owner = await signUpOwner(server);
+  const ticket = await createTicket(owner, 'The reply to this was lost.');
+  expect(await createTicket(owner, ticket.message)).toEqual(ticket);
+  const otherTicket = await createTicket(
+    await signUpOwner(server),
+    ticket.message,
+  );
+  expect(otherTicket.id).not.toBe(ticket.id);
+});
+
 test('a message has 10 to 2,000 characters, and each user pages through only their own', async () => {
   const { client } = await signUpOwner(server);
   const statuses = [];

@@ -99,6 +99,49 @@ test('the free limit is ten questions, not counting sections', async () => {
   ).toMatchObject(expected);
 });
 
+describe('a repeated idempotencyKey', () => {
+  const idempotencyKey = crypto.randomUUID();
+  const createWithKey = (title, creator = owner) =>
+    createTemplate(
+      creator,
+      buildTemplateInput(buildTextQuestions(10), { title, idempotencyKey }),
+    );
+
+  test('saves the latest content to one draft, also concurrently', async () => {
+    await Promise.all(Array.from({ length: 4 }, () => createWithKey('First')));
+    const template = await createWithKey('Retried');
+    expect(template.questions).toHaveLength(10);
+    expect(await listTitles()).toEqual(['Retried']);
+  });
+
+  test.each([
+    ['edited', template => saveTemplate(template), ['First', 'Retried']],
+    [
+      'published',
+      ({ id }) => owner.client.post(`/templates/${id}/publish`),
+      ['First', 'Retried'],
+    ],
+    [
+      'deleted',
+      ({ id }) => owner.client.delete(`/templates/${id}`),
+      ['Retried'],
+    ],
+  ])(
+    'leaves a template that was %s since',
+    async (_change, applyChange, expectedTitles) => {
+      await applyChange(await createWithKey('First'));
+      await createWithKey('Retried');
+      expect((await listTitles()).sort()).toEqual(expectedTitles);
+    },
+  );
+
+  test('leaves the template of another owner', async () => {
+    await createWithKey('First');
+    await createWithKey('Other', await signUpOwner(server));
+    expect(await listTitles()).toEqual(['First']);
+  });
+});
+
 test('of concurrent saves from one version, one succeeds', async () => {
   const template = await createTemplate(
     owner,

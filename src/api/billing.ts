@@ -5,7 +5,7 @@ import { baseApi } from './baseApi';
 import { sendRequest } from './client';
 import type { RequestResult } from './requestError';
 
-export interface CheckedOffer extends Offer {
+interface CheckedOffer extends Offer {
   /** False if the server cannot verify this store's purchases; nobody must be charged then. */
   isAccepted: boolean;
 }

@@ -1,6 +1,7 @@
 import type {
   FormDefinition,
   Template,
+  TemplateCreation,
   TemplateInput,
   TemplateSummary,
 } from '@inkfield/core';
@@ -48,7 +49,7 @@ export const templatesApi = baseApi.injectEndpoints({
         isCached: true,
       }),
     }),
-    createTemplate: build.mutation<Template, TemplateInput>({
+    createTemplate: build.mutation<Template, TemplateCreation>({
       query: data => ({ url: '/templates', method: 'POST', data }),
       invalidatesTags: ['TemplateList'],
     }),
@@ -96,8 +97,6 @@ export const {
   useListDeletedTemplatesQuery,
   useGetTemplateQuery,
   useGetSharedFormQuery,
-  useCreateTemplateMutation,
-  useUpdateTemplateMutation,
   useRunTemplateActionMutation,
   useSetResponseNotificationsMutation,
   useDeleteTemplateMutation,

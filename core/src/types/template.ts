@@ -51,6 +51,11 @@ export interface TemplateInput {
   questions: QuestionInput[];
 }
 
+export interface TemplateCreation extends TemplateInput {
+  /** A UUID. Repeating it saves to the draft that it created, unless that was edited, shared or deleted since. */
+  idempotencyKey?: string;
+}
+
 export interface TemplateSummary {
   id: string;
   ownerId: string;

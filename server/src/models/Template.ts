@@ -25,6 +25,8 @@ export interface TemplateRow extends Model<
   questionCount: number;
   version: number;
   notifyOnResponse: CreationOptional<boolean>;
+  /** That of the request that created the template; null once it is edited. */
+  idempotencyKey: string | null;
   updatedAt: Date;
   deletedAt: Date | null;
 }
@@ -42,6 +44,7 @@ export function defineTemplate(sequelize: Sequelize): ModelStatic<TemplateRow> {
     questionCount: DataTypes.INTEGER,
     version: DataTypes.INTEGER,
     notifyOnResponse: { type: DataTypes.BOOLEAN, defaultValue: false },
+    idempotencyKey: DataTypes.UUID,
     updatedAt: DataTypes.DATE,
     deletedAt: DataTypes.DATE,
   });

@@ -4,6 +4,7 @@ import {
   templateKindField,
   templateSchema,
   templateUpdateSchema,
+  uuidField,
 } from '@inkfield/core/schemas';
 import type { Router } from 'express';
 import { boolean, object } from 'yup';
@@ -32,6 +33,8 @@ import {
 import { getSharedForm, listTemplates } from '../services/templateQueries';
 import { pageQuerySchema } from '../utils/pagination';
 
+const creationSchema = templateSchema.shape({ idempotencyKey: uuidField });
+
 const listQuerySchema = pageQuerySchema.shape({
   kind: templateKindField.transform((value: unknown) => value || undefined),
   deleted: boolean().typeError('deleted must be true or false.'),
@@ -52,7 +55,7 @@ const TEMPLATE_ACTIONS: Record<string, TemplateAction> = {
 export function addTemplateRoutes(router: Router, context: AppContext): void {
   router.post('/templates', async (request, response) => {
     const owner = await requireUser(context, request);
-    const body = parseInput(templateSchema, request.body);
+    const body = parseInput(creationSchema, request.body);
     const template = await createTemplate(context, owner, {
       ...body,
       questions: parseQuestions(body.questions),

@@ -5,12 +5,19 @@ import type { SupportTicketRow } from '../models/SupportTicket';
 import type { UserRow } from '../models/User';
 import { findPage, type PageQuery } from '../utils/pagination';
 
+/** A repeat of an open ticket's `message`, as after a lost reply, returns that ticket. */
 export async function createTicket(
   { database, jobQueue, rateLimiter, clock }: AppContext,
   { id: userId }: UserRow,
   message: string,
 ): Promise<SupportTicketRow> {
   await rateLimiter.consume('supportTicketPerUser', userId);
+  const openTicket = await database.SupportTicket.findOne({
+    where: { userId, message, status: 'open' },
+  });
+  if (openTicket) {
+    return openTicket;
+  }
   return database.sequelize.transaction(async transaction => {
     const ticket = await database.SupportTicket.create(
       { userId, message, status: 'open', createdAt: clock.now() },

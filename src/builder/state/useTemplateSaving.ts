@@ -1,6 +1,6 @@
 import { countQuestions, type PremiumFeature } from '@inkfield/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { templatesApi } from '../../api/templates';
 import { useSnackbar } from '../../components/Snackbar';
 import type { ScreenProps } from '../../navigation/types';
@@ -49,6 +49,8 @@ export function useTemplateSaving(): TemplateSaving {
   const showSnackbar = useSnackbar();
   const [pendingIntent, setPendingIntent] = useState<SaveIntent | null>(null);
   const [failure, setFailure] = useState<TemplateSaving['failure']>(null);
+  // Kept until a save succeeds, so that Retry after a lost reply creates no second template.
+  const idempotencyKeyRef = useRef<string>(null);
 
   function validateTemplate(intent: SaveIntent): boolean {
     const { title, description, questions } = store.getState().template;
@@ -87,6 +89,7 @@ export function useTemplateSaving(): TemplateSaving {
       base?.questionIds ?? {},
       generateUuid,
     );
+    const idempotencyKey = (idempotencyKeyRef.current ??= generateUuid());
     const { data, error } = await (base
       ? dispatch(
           updateTemplate.initiate(
@@ -98,8 +101,11 @@ export function useTemplateSaving(): TemplateSaving {
             UNTRACKED,
           ),
         )
-      : dispatch(createTemplate.initiate(input, UNTRACKED)));
+      : dispatch(
+          createTemplate.initiate({ ...input, idempotencyKey }, UNTRACKED),
+        ));
     if (data) {
+      idempotencyKeyRef.current = null;
       store.dispatch(
         builderActions.saveSucceeded({
           base: { templateId: data.id, version: data.version, questionIds },

@@ -5,7 +5,7 @@ import {
   UNREADABLE_PHOTO_MESSAGE,
   UNREADABLE_VIDEO_MESSAGE,
 } from '@inkfield/core';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
@@ -16,6 +16,7 @@ import {
   drawStroke,
   finishDrawing,
   queuePickedFiles,
+  takePhoto,
 } from '../../test/app/capture';
 import { fillField, pressButton } from '../../test/app/interactions';
 import { renderQuestion } from '../../test/app/renderQuestion';
@@ -88,6 +89,32 @@ describe('photo question', () => {
       [undefined, 'blue', 'blue'],
       ['Cracked tile', 'white', 'red'],
     ]);
+  });
+
+  test('a photo that arrives while a drawing is being saved is kept', async () => {
+    const { getValues } = await renderQuestion('photo', { maxPhotoCount: 3 });
+    await takePhoto();
+    await pressButton('Draw on photo 1');
+    await drawStroke();
+    let resumeWrite;
+    const writeToDisk = writeFile.getMockImplementation();
+    writeFile.mockImplementationOnce(async (...parameters) => {
+      await new Promise(resolve => (resumeWrite = resolve));
+      return writeToDisk(...parameters);
+    });
+    await pressButton('Save');
+    await waitFor(() => expect(resumeWrite).toBeDefined());
+
+    const content = await createJpeg();
+    queuePickedFiles({ content }, { content });
+    await pressButton('Pick from library');
+    await screen.findByText('3 of 3 photos');
+    resumeWrite();
+
+    await waitFor(() =>
+      expect(getValues()[0].localMedia.kind).toBe('annotatedPhoto'),
+    );
+    expect(getValues()).toHaveLength(3);
   });
 
   test('a damaged file is refused, and the photos picked with it are kept', async () => {

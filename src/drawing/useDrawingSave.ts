@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { describeCaptureError } from '../media/captureMessages';
 import type { LocalMedia } from '../platform/mediaFiles';
 import { useFillServices } from '../platform/ServicesContext';
@@ -18,15 +18,22 @@ export function useDrawingSave(
   const [state, setState] = useState<Omit<DrawingSave, 'saveDrawing'>>({
     isSaving: false,
   });
+  // The question's values can change while the drawing is stored.
+  const onSavedRef = useRef(onSaved);
+  useLayoutEffect(() => {
+    onSavedRef.current = onSaved;
+  }, [onSaved]);
   return {
     ...state,
     saveDrawing(drawing) {
       setState({ isSaving: true });
-      capture.storeDrawing(drawing).then(onSaved, error =>
-        setState({
-          isSaving: false,
-          errorMessage: describeCaptureError(error),
-        }),
+      capture.storeDrawing(drawing).then(
+        media => onSavedRef.current(media),
+        error =>
+          setState({
+            isSaving: false,
+            errorMessage: describeCaptureError(error),
+          }),
       );
     },
   };

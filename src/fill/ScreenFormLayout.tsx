@@ -36,6 +36,8 @@ function ScrollingForm({
   const targetIndex = groups.findIndex(group =>
     group.questions.some(({ id }) => id === targetId),
   );
+  // So does the group that was used last, since an open drawing or signature is its question's state.
+  const [activeKey, setActiveKey] = useState<string>();
 
   return (
     <ScrollViewContext value={scrollViewRef}>
@@ -58,9 +60,13 @@ function ScrollingForm({
           {header}
         </View>
         {groups.map(({ key, questions: groupedQuestions }, index) =>
-          spacerHeights[key] === undefined || index === targetIndex ? (
+          spacerHeights[key] === undefined ||
+          index === targetIndex ||
+          key === activeKey ? (
             <View
               key={key}
+              onTouchStart={() => setActiveKey(key)}
+              onFocus={() => setActiveKey(key)}
               onLayout={({ nativeEvent }) =>
                 reportHeight(key, nativeEvent.layout.height)
               }

@@ -19,6 +19,12 @@ export interface OpenedMedia {
   release(): void;
 }
 
+export interface StoredFile {
+  mediaId: string;
+  storedAtMs: number;
+  deleteFile(): Promise<void>;
+}
+
 export interface ChunkUpload {
   url: string;
   headers: Record<string, string>;
@@ -41,6 +47,7 @@ export interface MediaFiles {
   hasMedia(media: LocalMedia): Promise<boolean>;
   openMedia(media: LocalMedia): Promise<OpenedMedia>;
   deleteMedia(media: LocalMedia): Promise<void>;
+  listFiles(): Promise<StoredFile[]>;
   /** Resolves for every HTTP status; rejects on a network failure or a stalled transfer. */
   uploadChunk(upload: ChunkUpload): Promise<HttpReply>;
 }

@@ -21,6 +21,8 @@ export interface QueueServices {
   locks: Locks;
   /** Absent on a phone. */
   browserTab?: BrowserTab;
+  /** Deletes the images and exports that were downloaded. Absent in a browser. */
+  clearFileCache?: () => Promise<void>;
 }
 
 /** What filling in a form needs; the public fill page has only these. */

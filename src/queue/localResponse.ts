@@ -112,6 +112,13 @@ export function listLocalMedia(
   return values.flatMap(value => value.localMedia ?? []);
 }
 
+export function listResponseMedia({
+  values,
+  discardedMedia,
+}: LocalResponse): LocalMedia[] {
+  return [...Object.values(values).flatMap(listLocalMedia), ...discardedMedia];
+}
+
 export function sumUploadBytes(uploads: readonly Upload[] = []): number {
   return uploads.reduce((sum, upload) => sum + upload.localMedia.bytes, 0);
 }

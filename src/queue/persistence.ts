@@ -3,7 +3,7 @@ import type { LocalMedia } from '../platform/mediaFiles';
 import type { QueueServices } from '../platform/types';
 import { runSerially } from '../utils/runSerially';
 import {
-  listLocalMedia,
+  listResponseMedia,
   type LocalResponse,
   type ResponseAddress,
 } from './localResponse';
@@ -27,7 +27,7 @@ import type { QueueThunk } from './types';
 /** Long enough for a page that is being reloaded to release its locks. */
 export const LOCK_TIMEOUT_MS = 1000;
 
-function reportStorageError(error: unknown): undefined {
+export function reportStorageError(error: unknown): undefined {
   console.warn('Response storage failed', error);
 }
 
@@ -69,7 +69,9 @@ export function loadQueue(): QueueThunk {
         }
       }),
     );
-    dispatch(queueLoaded({ responses, unreadableAddresses }));
+    dispatch(
+      queueLoaded({ responses, unreadableAddresses, hasLoadFailed: !keys }),
+    );
   };
 }
 
@@ -135,15 +137,12 @@ export function updateResponse(
 /** Removes `response` from storage. Its files go first, so that an interruption orphans none. */
 export function eraseResponse(
   services: QueueServices,
-  { id, userId, values, discardedMedia }: LocalResponse,
+  response: LocalResponse,
 ): Promise<void> {
-  return runSerially(id, async () => {
-    await deleteFiles(services, [
-      ...Object.values(values).flatMap(listLocalMedia),
-      ...discardedMedia,
-    ]);
+  return runSerially(response.id, async () => {
+    await deleteFiles(services, listResponseMedia(response));
     await services.storage
-      .removeItem(getStorageKey({ id, userId }))
+      .removeItem(getStorageKey(response))
       .catch(reportStorageError);
   });
 }

@@ -15,6 +15,8 @@ export interface SendProgress {
 export interface QueueState {
   /** False until device storage has been read. */
   isLoaded: boolean;
+  /** True if the stored responses could not be listed. */
+  hasLoadFailed: boolean;
   /** The responses of every account on this device, by `id`; selectors filter them. */
   responses: Record<string, LocalResponse>;
   /** Has an entry while a response differs from its stored copy. */
@@ -31,6 +33,7 @@ export interface QueueState {
 
 const initialState: QueueState = {
   isLoaded: false,
+  hasLoadFailed: false,
   responses: {},
   saveStates: {},
   progress: {},
@@ -49,9 +52,12 @@ export const queueSlice = createSlice({
       state,
       {
         payload,
-      }: PayloadAction<Pick<QueueState, 'responses' | 'unreadableAddresses'>>,
+      }: PayloadAction<
+        Pick<QueueState, 'responses' | 'unreadableAddresses' | 'hasLoadFailed'>
+      >,
     ) {
       state.isLoaded = true;
+      state.hasLoadFailed = payload.hasLoadFailed;
       state.responses = { ...payload.responses, ...state.responses };
       state.unreadableAddresses = payload.unreadableAddresses;
       state.runRequestCount += 1;

@@ -1,5 +1,5 @@
 import {
-  QUESTION_RULES,
+  isQuestionType,
   RESPONSE_STATUSES,
   type FormDefinition,
 } from '@inkfield/core';
@@ -71,7 +71,7 @@ const isValueList = matchArray(
 const isQuestion = matchShape({
   id: isString,
   label: isString,
-  type: type => typeof type === 'string' && Object.hasOwn(QUESTION_RULES, type),
+  type: isQuestionType,
   options: matchOptional(matchArray(isString)),
 });
 

@@ -28,7 +28,7 @@ export interface QueueStore {
   subscribe: (listener: () => void) => () => void;
 }
 
-export interface QueueRequest {
+interface QueueRequest {
   url: string;
   method: 'POST';
   headers: Record<string, string>;

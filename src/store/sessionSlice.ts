@@ -69,9 +69,13 @@ export function startSession({ token, user }: AuthSession): SessionThunk {
 
 /** Removes the token and cached server data. Unsent work stays for the account's next sign-in. */
 export function endSession(reason: { isExpired: boolean }): SessionThunk {
-  return async (dispatch, _getState, { tokenStorage, storage }) => {
+  return async (
+    dispatch,
+    _getState,
+    { tokenStorage, storage, clearFileCache },
+  ) => {
     await tokenStorage.clearSession();
     dispatch(sessionEnded(reason));
-    await clearDeviceCache(storage);
+    await Promise.all([clearDeviceCache(storage), clearFileCache?.()]);
   };
 }

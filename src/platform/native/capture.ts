@@ -16,7 +16,7 @@ import {
   type CaptureKind,
   type PickedFile,
 } from '../capture';
-import { deleteFile } from './mediaFiles';
+import { deleteFile } from './fileSystem';
 import { convertUriToPath } from './mediaPaths';
 import { requirePermission } from './mediaPermissions';
 import { storeDrawing, storePhoto } from './storeImage';

@@ -3,6 +3,7 @@ import { uuid } from 'expo';
 import type { AppServices } from '../types';
 import { capture } from './capture';
 import { createConnectivity } from './connectivity';
+import { clearFileCache } from './fileCache';
 import { locks } from './locks';
 import { mediaFiles } from './mediaFiles';
 import { sharing } from './sharing';
@@ -21,6 +22,7 @@ export function createNativeServices({
     capture,
     connectivity: createConnectivity(serverUrl),
     locks,
+    clearFileCache,
     sharing,
     billing,
   };

@@ -19,7 +19,7 @@ import type { Drawing } from '../../drawing/strokes';
 import { PRINT_COLORS } from '../../theme';
 import { getImageMimeType, JPEG_QUALITY, type ImageKind } from '../capture';
 import type { LocalMedia } from '../mediaFiles';
-import { createMediaDirectory, deleteFile } from './mediaFiles';
+import { createMediaDirectory, deleteFile } from './fileSystem';
 import { getMediaPath } from './mediaPaths';
 
 /** Skia applies the EXIF orientation, and decodes the pixels only when they are drawn. */

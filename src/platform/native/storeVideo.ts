@@ -9,7 +9,7 @@ import { uuid } from 'expo';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import type { Asset } from 'react-native-image-picker';
 import type { LocalMedia } from '../mediaFiles';
-import { createMediaDirectory } from './mediaFiles';
+import { createMediaDirectory } from './fileSystem';
 import {
   convertPathToUri,
   convertUriToPath,

@@ -6,6 +6,7 @@ import {
 } from '../mediaFiles';
 import {
   deleteMediaBlobs,
+  listFiles,
   readMediaBlobs,
   requireMediaBlobs,
 } from './mediaStore';
@@ -80,5 +81,6 @@ export const mediaFiles: MediaFiles = {
   },
 
   deleteMedia: ({ id }) => deleteMediaBlobs(id),
+  listFiles,
   uploadChunk,
 };

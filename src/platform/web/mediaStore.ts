@@ -1,6 +1,7 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, entries, get, set } from 'idb-keyval';
+import type { StoredFile } from '../mediaFiles';
 
-export interface MediaBlobs {
+interface MediaBlobs {
   file: Blob;
   poster?: Blob;
 }
@@ -9,7 +10,7 @@ export interface MediaBlobs {
 const store = createStore('inkfield-media', 'files');
 
 export function writeMediaBlobs(id: string, blobs: MediaBlobs): Promise<void> {
-  return set(id, blobs, store);
+  return set(id, { ...blobs, storedAtMs: Date.now() }, store);
 }
 
 export function readMediaBlobs(id: string): Promise<MediaBlobs | undefined> {
@@ -26,4 +27,13 @@ export async function requireMediaBlobs(id: string): Promise<MediaBlobs> {
     throw new Error(`Media ${id} is not in IndexedDB`);
   }
   return blobs;
+}
+
+export async function listFiles(): Promise<StoredFile[]> {
+  const storedEntries = await entries<string, { storedAtMs: number }>(store);
+  return storedEntries.map(([mediaId, { storedAtMs }]) => ({
+    mediaId,
+    storedAtMs,
+    deleteFile: () => deleteMediaBlobs(mediaId),
+  }));
 }

@@ -62,8 +62,8 @@ html {
   scroll-padding-bottom: 96px;
 }
 
-/* The browser skips style and layout for the distant questions of a long form. */
-.question-group:nth-child(n + 8) {
+/* The browser skips style and layout for questions that are out of view, from the third group on. */
+.question-group:nth-child(n + 4) {
   content-visibility: auto;
   contain-intrinsic-height: auto 720px;
 }

@@ -4,13 +4,17 @@ import FillQuestion from '../../src/fill/FillQuestion';
 import {
   ESTIMATED_QUESTION_HEIGHT,
   groupQuestions,
+  type QuestionGroup,
 } from '../../src/fill/formStructure';
 import { useEditor, useFillSelector } from '../../src/fill/hooks';
+import { useIdleCounter } from './useIdleCounter';
 
-/** Bounds the server's rendering time and the page's size; the browser renders later questions. */
-const MAX_SERVER_RENDERED_COUNT = 600;
+/** Several screens of questions. The browser renders the rest, so a long form loads like a short one. */
+const MAX_SERVER_RENDERED_COUNT = 24;
 const HYDRATION_GROUP_SIZE = 4;
 const DEFERRED_GROUP_SIZE = 20;
+/** Bounds the DOM, whose size adds to the cost of each keystroke. */
+const MAX_BACKGROUND_GROUP_COUNT = 30;
 
 interface QuestionListProps {
   questions: readonly Question[];
@@ -22,8 +26,11 @@ function Questions({ questions }: QuestionListProps) {
   ));
 }
 
-/** A spacer until it nears the viewport or holds the target of a jump. */
-function DeferredGroup({ questions }: QuestionListProps) {
+/** A spacer until it is due, nears the viewport or holds the target of a jump. */
+const DeferredGroup = memo(function DeferredGroup({
+  questions,
+  isDue,
+}: QuestionListProps & { isDue: boolean }) {
   const { editorId } = useEditor();
   const spacerRef = useRef<HTMLDivElement>(null);
   const [isMounted, setIsMounted] = useState(false);
@@ -31,7 +38,7 @@ function DeferredGroup({ questions }: QuestionListProps) {
     const request = state.editors[editorId]?.scrollRequest;
     return !!request && questions.some(({ id }) => id === request.questionId);
   });
-  if (hasScrollTarget && !isMounted) {
+  if ((isDue || hasScrollTarget) && !isMounted) {
     setIsMounted(true);
   }
 
@@ -58,11 +65,21 @@ function DeferredGroup({ questions }: QuestionListProps) {
   ) : (
     <div ref={spacerRef} style={{ height }} />
   );
+});
+
+/** Mounts `groups` one by one in the background, so that Find, printing and screen readers reach them. */
+function DeferredGroups({ groups }: { groups: QuestionGroup[] }) {
+  const dueCount = useIdleCounter(
+    Math.min(groups.length, MAX_BACKGROUND_GROUP_COUNT),
+  );
+  return groups.map(({ key, questions }, index) => (
+    <DeferredGroup key={key} questions={questions} isDue={index < dueCount} />
+  ));
 }
 
 /**
- * React hydrates each Suspense boundary when idle, or at once when the user reaches it, so a long
- * form is usable as soon as a short one. A second render of this list would hydrate them all.
+ * React hydrates each Suspense boundary when idle, or at once when the user reaches it, so the form
+ * is usable before all of it is hydrated. A second render of this list would hydrate them all.
  */
 export default memo(function PageQuestionList({
   questions,
@@ -84,9 +101,7 @@ export default memo(function PageQuestionList({
           </Suspense>
         </div>
       ))}
-      {deferredGroups.map(group => (
-        <DeferredGroup key={group.key} questions={group.questions} />
-      ))}
+      <DeferredGroups groups={deferredGroups} />
     </>
   );
 });

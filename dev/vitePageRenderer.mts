@@ -13,7 +13,7 @@ import {
 } from '../web/vite/config.mts';
 import { createOfflineHandler } from './viteOfflineSupport.mts';
 
-export const DEV_APP_ENTRY_PATH = 'dev/webApp.ts';
+const DEV_APP_ENTRY_PATH = 'dev/webApp.ts';
 
 function getEntryAssets(entryPath: string): EntryAssets {
   return {

@@ -7,7 +7,7 @@ import {
 import type { AddressInfo } from 'node:net';
 
 /** An object is a page that an intermediary sends in place of the server's reply. */
-export type Fault =
+type Fault =
   | 'dropRequest'
   | 'truncateRequest'
   | 'dropReply'

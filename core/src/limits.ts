@@ -1,5 +1,5 @@
 export const MEGABYTE = 1024 * 1024;
-export const GIGABYTE = 1024 * MEGABYTE;
+const GIGABYTE = 1024 * MEGABYTE;
 
 /** docs/limits.md lists these values. Text lengths count Unicode code points. */
 export const LIMITS = {

@@ -30,7 +30,7 @@ export class StartupError extends Error {}
 
 export const requiredSetting = string().required('${path} is not set');
 
-export const positiveIntegerSetting = number()
+const positiveIntegerSetting = number()
   .typeError('${path} must be a number')
   .integer()
   .positive();

@@ -3,7 +3,7 @@ import type { MediaKind } from '../types/media';
 import type { AnswerValue, InputValue } from '../types/response';
 import type { ConditionOperator, QuestionSettings } from '../types/template';
 
-/** How analytics aggregates the answers of a type. */
+/** How analytics aggregates the answers of a type. `choices` reads the `options` setting, and `distribution` reads `ratingMax`. */
 export type SummaryKind =
   'choices' | 'statistics' | 'distribution' | 'texts' | 'thumbnails';
 

@@ -101,5 +101,3 @@ export const verifySubscriptionsJob: Job = {
     );
   },
 };
-
-export const billingJobs: Job[] = [verifySubscriptionsJob];

@@ -1,16 +1,25 @@
-import { billingJobs } from './billingJobs';
+import { verifySubscriptionsJob } from './billingJobs';
 import { deleteExpiredCredentialsJob } from './credentialJobs';
 import type { Job } from './jobQueue';
-import { mediaJobs } from './mediaJobs';
-import { notificationJobs } from './notificationJobs';
-import { retentionJobs } from './retentionJobs';
-import { supportJobs } from './supportJobs';
+import {
+  deleteFilesJob,
+  deleteOrphanedObjectsJob,
+  deleteTemporaryFilesJob,
+  deleteUnusedMediaJob,
+} from './mediaJobs';
+import { mailNewResponsesJob } from './notificationJobs';
+import { purgeDeletedTemplatesJob } from './retentionJobs';
+import { remindOpenTicketsJob, sendSupportMailJob } from './supportJobs';
 
 export const JOBS: readonly Job[] = [
+  verifySubscriptionsJob,
   deleteExpiredCredentialsJob,
-  ...billingJobs,
-  ...mediaJobs,
-  ...notificationJobs,
-  ...retentionJobs,
-  ...supportJobs,
+  deleteFilesJob,
+  deleteOrphanedObjectsJob,
+  deleteTemporaryFilesJob,
+  deleteUnusedMediaJob,
+  mailNewResponsesJob,
+  purgeDeletedTemplatesJob,
+  remindOpenTicketsJob,
+  sendSupportMailJob,
 ];

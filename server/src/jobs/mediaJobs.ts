@@ -5,7 +5,7 @@ import { getStoragePrefix, type StorageScope } from '../media/storageKeys';
 import { deleteStaleTemporaryDirectories } from '../media/temporaryFiles';
 import type { Job } from './jobQueue';
 
-const deleteFilesJob: Job<StorageScope> = {
+export const deleteFilesJob: Job<StorageScope> = {
   name: 'delete-files',
   run: ({ mediaStorage }, scope) =>
     mediaStorage.deletePrefix(getStoragePrefix(scope)),
@@ -38,10 +38,3 @@ export const deleteTemporaryFilesJob: Job = {
   cron: '*/10 * * * *',
   run: deleteStaleTemporaryDirectories,
 };
-
-export const mediaJobs: Job[] = [
-  deleteFilesJob,
-  deleteUnusedMediaJob,
-  deleteOrphanedObjectsJob,
-  deleteTemporaryFilesJob,
-];

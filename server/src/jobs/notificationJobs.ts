@@ -78,5 +78,3 @@ export const mailNewResponsesJob: Job = {
     }
   },
 };
-
-export const notificationJobs: Job[] = [mailNewResponsesJob];

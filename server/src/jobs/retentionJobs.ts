@@ -27,5 +27,3 @@ export const purgeDeletedTemplatesJob: Job = {
     }
   },
 };
-
-export const retentionJobs: Job[] = [purgeDeletedTemplatesJob];

@@ -96,5 +96,3 @@ export const remindOpenTicketsJob: Job = {
     });
   },
 };
-
-export const supportJobs: Job[] = [sendSupportMailJob, remindOpenTicketsJob];

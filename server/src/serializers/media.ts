@@ -5,7 +5,7 @@ import type { MediaRow } from '../models/Media';
 import { createSignedUrl } from '../services/signedUrls';
 
 export const MEDIA_VARIANTS = ['file', 'thumbnail'] as const;
-export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
+type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
 export type MediaUrlFactory = (
   mediaId: string,

@@ -1,7 +1,8 @@
 import { UNREADABLE_PHOTO_MESSAGE } from '@inkfield/core';
+import { downloadFile } from '../test/apiClient';
 import { createRotatedPhoto, decodeImage } from '../test/imagePixels';
 import { createJpeg, getFixturePath, readFixture } from '../test/mediaUpload';
-import { downloadMedia, fetchLatestResponse } from '../test/submittedRecord';
+import { listStoredResponses } from '../test/storedResponses';
 import {
   acceptSignature,
   attachPhoto,
@@ -23,11 +24,11 @@ function clickButton(page, name) {
 
 async function submitImages(page, owner, template) {
   await submitForm(page);
-  const { answers } = await fetchLatestResponse(owner, template.id);
+  const [{ answers }] = await listStoredResponses(owner, template);
   return Promise.all(
     answers.map(async ({ media, textValue }) => ({
       caption: textValue,
-      ...(await decodeImage(await downloadMedia(owner, media))),
+      ...(await decodeImage(await downloadFile(owner.client, media.url))),
     })),
   );
 }

@@ -1,11 +1,10 @@
 import { insertGeneratedResponses } from '../dev/bulkResponses';
 import { submitAnswers } from '../test/apiClient';
+import { readCsv, readZip } from '../test/readExport';
 import { readPdf } from '../test/readPdf';
 import {
   FULL_RECORD_TEXTS,
   PHOTO_SIZE,
-  readCsv,
-  readZip,
   SIGNATURE_SIZE,
   submitFullRecord,
 } from '../test/records';

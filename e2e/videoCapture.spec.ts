@@ -3,7 +3,7 @@ import { MEGABYTE, UNREADABLE_VIDEO_MESSAGE } from '@inkfield/core';
 import { publishTemplate } from '../test/apiClient';
 import { buildQuestion, buildTemplateInput } from '../test/factories';
 import { createJpeg, getFixturePath } from '../test/mediaUpload';
-import { fetchLatestResponse } from '../test/submittedRecord';
+import { listStoredResponses } from '../test/storedResponses';
 import {
   attachPhoto,
   getMediaQuestion,
@@ -17,7 +17,7 @@ import { expect, signIn, test } from './support/fixtures';
 
 async function openSubmittedResponse(page, owner, template) {
   await submitForm(page);
-  const response = await fetchLatestResponse(owner, template.id);
+  const [response] = await listStoredResponses(owner, template);
   await signIn(page, owner, `/app/responses/${response.id}`);
   return response;
 }

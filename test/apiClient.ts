@@ -5,6 +5,7 @@ import type {
   SubmitResponseBody,
   Template,
   TemplateInput,
+  User,
 } from '@inkfield/core';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import type { FakeServer } from './fakeServer';
@@ -76,6 +77,10 @@ export async function signUpPremiumOwner(
   return owner;
 }
 
+export async function fetchAccount({ client }: TestOwner): Promise<User> {
+  return unwrapReply(await client.get<User>('/account'));
+}
+
 export async function createTemplate(
   { client }: TestOwner,
   input: TemplateInput,
@@ -140,4 +145,13 @@ export async function submitAnswers(
     await client.post(`/responses/${id}/submit`, { answers, ...otherFields }),
   );
   return id;
+}
+
+export async function downloadFile(
+  client: AxiosInstance,
+  url: string,
+): Promise<Buffer> {
+  return unwrapReply(
+    await client.get<Buffer>(url, { responseType: 'arraybuffer' }),
+  );
 }

@@ -1,8 +1,4 @@
-import { buffer } from 'node:stream/consumers';
 import type { Answer, Question, Template } from '@inkfield/core';
-import type { AxiosInstance } from 'axios';
-import { parse } from 'csv-parse/sync';
-import { fromBufferPromise } from 'yauzl';
 import {
   publishTemplate,
   startResponse,
@@ -116,29 +112,4 @@ export async function submitFullRecord(
     }),
   );
   return { template, responseId: response.id };
-}
-
-export async function downloadFile(
-  client: AxiosInstance,
-  url: string,
-): Promise<Buffer> {
-  return unwrapReply(
-    await client.get<Buffer>(url, { responseType: 'arraybuffer' }),
-  );
-}
-
-export function readCsv(content: Buffer): Record<string, string>[] {
-  return parse(content, { bom: true, columns: true });
-}
-
-export async function readZip(content: Buffer): Promise<Map<string, Buffer>> {
-  const archive = await fromBufferPromise(content);
-  const contentsByName = new Map<string, Buffer>();
-  for await (const entry of archive.eachEntry()) {
-    contentsByName.set(
-      entry.fileName,
-      await buffer(await archive.openReadStreamPromise(entry)),
-    );
-  }
-  return contentsByName;
 }

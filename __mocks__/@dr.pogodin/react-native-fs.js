@@ -145,14 +145,6 @@ async function readDir(directory) {
 module.exports = {
   CachesDirectoryPath: createDirectory('Caches'),
   DocumentDirectoryPath: createDirectory('Documents'),
-  TemporaryDirectoryPath: createDirectory('tmp'),
-  copyFile: jest.fn((source, target) =>
-    fs.promises.copyFile(
-      normalizePath(source),
-      normalizePath(target),
-      fs.constants.COPYFILE_EXCL,
-    ),
-  ),
   downloadFile: jest.fn(downloadFile),
   exists: async path => fs.existsSync(normalizePath(path)),
   mkdir: path => fs.promises.mkdir(normalizePath(path), { recursive: true }),
@@ -164,7 +156,6 @@ module.exports = {
   readFile: (path, encoding = 'utf8') =>
     fs.promises.readFile(normalizePath(path), encoding),
   stat: path => fs.promises.stat(normalizePath(path)),
-  stopDownload: jest.fn(stopJob),
   stopUpload: jest.fn(stopJob),
   unlink: path => fs.promises.rm(normalizePath(path), { recursive: true }),
   uploadFiles: jest.fn(uploadFiles),

@@ -5,9 +5,8 @@ import { capture } from '../../src/platform/native/capture';
 import QuestionCard from '../../src/questions/QuestionCard';
 import {
   createTemplate,
-  grantPremium,
   publishTemplate,
-  signUpOwner,
+  signUpPremiumOwner,
 } from '../../test/apiClient';
 import { queuePickedFiles } from '../../test/app/capture';
 import { listDeviceResponses } from '../../test/app/deviceStorage';
@@ -36,8 +35,7 @@ const REQUIRED_MESSAGE = 'This question needs an answer.';
 let server, owner;
 beforeAll(async () => {
   server = await startFakeServer();
-  owner = await signUpOwner(server);
-  await grantPremium(server, owner);
+  owner = await signUpPremiumOwner(server);
 });
 afterAll(() => server.stop());
 

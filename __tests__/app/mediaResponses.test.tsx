@@ -3,7 +3,11 @@ import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchCamera } from 'react-native-image-picker';
 import Share from 'react-native-share';
-import { publishTemplate, signUpOwner } from '../../test/apiClient';
+import {
+  downloadFile,
+  publishTemplate,
+  signUpOwner,
+} from '../../test/apiClient';
 import {
   drawStroke,
   finishDrawing,
@@ -17,7 +21,7 @@ import { pressButton } from '../../test/app/interactions';
 import { renderApp } from '../../test/app/renderApp';
 import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { createRotatedPhoto, decodeImage } from '../../test/imagePixels';
-import { downloadMedia, fetchLatestResponse } from '../../test/submittedRecord';
+import { listStoredResponses } from '../../test/storedResponses';
 
 let server;
 let owner;
@@ -43,7 +47,8 @@ async function openFormAsGuest(...types) {
 async function submitResponse(template) {
   await pressButton('Submit');
   await screen.findByText('Response submitted');
-  return fetchLatestResponse(owner, template.id);
+  const [response] = await listStoredResponses(owner, template);
+  return response;
 }
 
 test('acceptance check 4: Video answer', async () => {
@@ -61,7 +66,7 @@ test('acceptance check 4: Video answer', async () => {
   const player = screen.getByLabelText('A video question');
   expect(player.type).toBe('Video');
   expect(player.props.paused).toBeFalsy();
-  const content = await downloadMedia(owner, { url: player.props.source.uri });
+  const content = await downloadFile(owner.client, player.props.source.uri);
   expect(content).toHaveLength(answers[0].media.bytes);
 
   await fireEvent(player, 'error');
@@ -82,7 +87,7 @@ test('acceptance check 5: Photo drawing', async () => {
   await finishDrawing('Save');
   const [{ media }] = (await submitResponse(template)).answers;
 
-  const image = await decodeImage(await downloadMedia(owner, media));
+  const image = await decodeImage(await downloadFile(owner.client, media.url));
   expect(media.kind).toBe('annotatedPhoto');
   expect(image).toMatchObject({ width: 1536, height: 2048 });
   expect(image.getColorName(0.25, 0.25)).toBe('red');
@@ -101,7 +106,7 @@ test('acceptance check 6: Empty signature', async () => {
   await finishDrawing('Accept');
   await screen.findByRole('img', { name: 'Your signature' });
   const [{ media }] = (await submitResponse(template)).answers;
-  const image = await decodeImage(await downloadMedia(owner, media));
+  const image = await decodeImage(await downloadFile(owner.client, media.url));
   expect([image.getColorName(0.5, 0.5), image.getColorName(0.5, 0.2)]).toEqual([
     'black',
     'white',

@@ -7,9 +7,9 @@ import {
   serializeResponse,
 } from '../../src/queue/storageFormat';
 import {
-  grantPremium,
   publishTemplate,
   signUpOwner,
+  signUpPremiumOwner,
   TEST_PASSWORD,
   unwrapReply,
 } from '../../test/apiClient';
@@ -29,7 +29,10 @@ import { reportNetworkState } from '../../test/app/network';
 import { renderApp } from '../../test/app/renderApp';
 import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { startFaultProxy } from '../../test/faultProxy';
-import { listStoredResponses } from '../../test/storedResponses';
+import {
+  listStoredResponses,
+  summarizeStoredAnswers,
+} from '../../test/storedResponses';
 
 const UNSENT_PATH = '/app/unsent';
 
@@ -37,8 +40,7 @@ let server, proxy, owner, template, linkPath;
 beforeAll(async () => {
   server = await startFakeServer();
   proxy = await startFaultProxy(server);
-  owner = await signUpOwner(server);
-  await grantPremium(server, owner);
+  owner = await signUpPremiumOwner(server);
 });
 beforeEach(async () => {
   proxy.setFaults();
@@ -83,12 +85,7 @@ async function submitOffline() {
   await screen.findByRole('button', { name: 'Retry' });
 }
 
-/** Returns each stored response as the text or media kind of its answers. */
-async function listStoredAnswers() {
-  return (await listStoredResponses(owner, template)).map(({ answers }) =>
-    answers.map(answer => answer.textValue ?? answer.media.kind),
-  );
-}
+const listStoredAnswers = () => summarizeStoredAnswers(owner, template);
 
 test('acceptance check 7: Offline submit', async () => {
   await startDraft();

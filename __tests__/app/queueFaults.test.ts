@@ -17,9 +17,8 @@ import { startQueue } from '../../src/queue/startQueue';
 import { restoreSession } from '../../src/store/sessionSlice';
 import {
   createClient,
-  grantPremium,
   publishTemplate,
-  signUpOwner,
+  signUpPremiumOwner,
   TEST_PASSWORD,
   unwrapReply,
 } from '../../test/apiClient';
@@ -42,8 +41,7 @@ beforeAll(async () => {
     settings: { RESPONSES_PER_MINUTE: '100000' },
   });
   proxy = await startFaultProxy(server);
-  owner = await signUpOwner(server);
-  await grantPremium(server, owner);
+  owner = await signUpPremiumOwner(server);
   const { id: userId, email, displayName } = owner.user;
   const { token } = unwrapReply(
     await createClient(server).post('/auth/login', {

@@ -10,10 +10,10 @@ import {
   pressControl,
 } from '../../test/app/interactions';
 import { renderApp } from '../../test/app/renderApp';
+import { readCsv } from '../../test/readExport';
 import { readPdf } from '../../test/readPdf';
 import {
   FULL_RECORD_TEXTS,
-  readCsv,
   SIGNATURE_SIZE,
   submitFullRecord,
 } from '../../test/records';

@@ -13,6 +13,7 @@ import { startFakeServer } from '../../test/app/fakeServer';
 import { pressButton } from '../../test/app/interactions';
 import { renderApp } from '../../test/app/renderApp';
 import { createJpeg } from '../../test/mediaUpload';
+import { fetchResponse } from '../../test/storedResponses';
 
 const SHARE_SLUG = 'StoredFormat0001';
 const TEXT_ID = '00000000-0000-4000-8000-000000000001';
@@ -160,10 +161,6 @@ function storeResponse(response) {
   );
 }
 
-async function fetchResponse({ serverId }) {
-  return (await owner.client.get(`/responses/${serverId}`)).data;
-}
-
 test('a version 1 draft opens and submits whole', async () => {
   await storeResponse(DRAFT);
   await renderApp(server, { path: `/f/${SHARE_SLUG}` });
@@ -172,7 +169,7 @@ test('a version 1 draft opens and submits whole', async () => {
   await pressButton('Submit');
   await screen.findByText('Response submitted');
 
-  expect(await fetchResponse(DRAFT)).toMatchObject({
+  expect(await fetchResponse(owner, DRAFT.serverId)).toMatchObject({
     respondentName: 'Zoë',
     startedAt: DRAFT.startedAt,
     answers: [
@@ -192,7 +189,7 @@ test('a version 1 queued response is sent with its file', async () => {
   await renderApp(server, { path: '/app/unsent' });
   await screen.findByText('Everything is sent');
 
-  expect(await fetchResponse(response)).toMatchObject({
+  expect(await fetchResponse(owner, response.serverId)).toMatchObject({
     clientSubmittedAt: '2024-12-01T09:05:00.000Z',
     answers: [{ textValue: 'Yard' }, { media: { id: MEDIA_ID, width: 640 } }],
   });

@@ -5,6 +5,7 @@ import {
 } from '../../test/analytics';
 import {
   createClient,
+  downloadFile,
   signUpPremiumOwner,
   startResponse,
   submitAnswers,
@@ -14,7 +15,6 @@ import { buildQuestion } from '../../test/factories';
 import { startFakeServer } from '../../test/fakeServer';
 import { createJpeg, uploadMedia } from '../../test/mediaUpload';
 import { readPdf } from '../../test/readPdf';
-import { downloadFile } from '../../test/records';
 
 let server;
 let owner;

@@ -1,10 +1,9 @@
 import { APPLICATION_ID, PREMIUM_PRODUCT_ID } from '@inkfield/core';
 import { verifySignedData } from '../../server/src/adapters/stores/appleSignedData';
 import { DAY_MS } from '../../server/src/utils/time';
-import { signUpOwner } from '../../test/apiClient';
+import { fetchAccount, signUpOwner } from '../../test/apiClient';
 import { createAppleSigner } from '../../test/stores/appleSigner';
 import {
-  getAccount,
   postReceipt,
   startBillingServer,
 } from '../../test/stores/billingServer';
@@ -69,7 +68,7 @@ test('a signed transaction gives Premium until its expiry, and a renewal extends
   const secondExpiry = server.getTime(60 * DAY_MS);
   subscription.transaction.expiresDate = secondExpiry.getTime();
   await server.verifyAt(firstExpiry);
-  expect(await getAccount(owner)).toMatchObject({
+  expect(await fetchAccount(owner)).toMatchObject({
     plan: 'premium',
     planRenewsAt: secondExpiry.toISOString(),
   });
@@ -82,7 +81,7 @@ test('Premium lasts through the grace period, ends in billing retry, and returns
   subscription.status = STATUS.gracePeriod;
   subscription.renewal.gracePeriodExpiresDate = graceEnd.getTime();
   await server.verifyAt(server.getTime(30 * DAY_MS));
-  expect(await getAccount(owner)).toMatchObject({
+  expect(await fetchAccount(owner)).toMatchObject({
     plan: 'premium',
     planRenewsAt: graceEnd.toISOString(),
   });
@@ -90,7 +89,7 @@ test('Premium lasts through the grace period, ends in billing retry, and returns
   subscription.status = STATUS.billingRetry;
   await server.verifyAt(graceEnd);
   await server.verifyAt(graceEnd, 60_000);
-  expect(await getAccount(owner)).toMatchObject({
+  expect(await fetchAccount(owner)).toMatchObject({
     plan: 'free',
     planRenewsAt: null,
     renewingStoreName: 'appStore',
@@ -99,7 +98,7 @@ test('Premium lasts through the grace period, ends in billing retry, and returns
   subscription.status = STATUS.active;
   subscription.transaction.expiresDate = server.getTime(30 * DAY_MS).getTime();
   await server.verifyAt(server.getTime(DAY_MS));
-  expect((await getAccount(owner)).plan).toBe('premium');
+  expect((await fetchAccount(owner)).plan).toBe('premium');
 });
 
 test.each([
@@ -119,7 +118,7 @@ test.each([
     await postToken(purchaseToken);
     endSubscription(subscription);
     await server.verifyAt(server.getTime(DAY_MS));
-    expect(await getAccount(owner)).toMatchObject({
+    expect(await fetchAccount(owner)).toMatchObject({
       plan: 'free',
       planRenewsAt: null,
     });
@@ -189,12 +188,12 @@ test('a purchase goes to the account that made it, whoever delivers it', async (
   expect((await postTransaction(subscription, otherOwner)).data.code).toBe(
     'receipt_in_use',
   );
-  expect((await getAccount(owner)).plan).toBe('premium');
+  expect((await fetchAccount(owner)).plan).toBe('premium');
 
   // Apple keeps the originalTransactionId when the same Apple Account subscribes again.
   subscription.transaction.appAccountToken = otherOwner.user.id;
   expect((await postTransaction(subscription, otherOwner)).data.plan).toBe(
     'premium',
   );
-  expect((await getAccount(owner)).plan).toBe('free');
+  expect((await fetchAccount(owner)).plan).toBe('free');
 });

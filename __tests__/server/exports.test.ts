@@ -9,18 +9,15 @@ import { withTemporaryDirectory } from '../../server/src/media/temporaryFiles';
 import { HOUR_MS } from '../../server/src/utils/time';
 import {
   createClient,
+  downloadFile,
   publishTemplate,
   signUpOwner,
   submitAnswers,
 } from '../../test/apiClient';
 import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { startFakeServer } from '../../test/fakeServer';
-import {
-  downloadFile,
-  readCsv,
-  readZip,
-  submitFullRecord,
-} from '../../test/records';
+import { readCsv, readZip } from '../../test/readExport';
+import { submitFullRecord } from '../../test/records';
 import { waitUntil } from '../../test/waitUntil';
 
 let server;

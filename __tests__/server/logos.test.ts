@@ -3,9 +3,9 @@ import sharp from 'sharp';
 import { setGrantedPlan } from '../../server/src/services/plans';
 import {
   createClient,
-  grantPremium,
   publishTemplate,
   signUpOwner,
+  signUpPremiumOwner,
   submitAnswers,
   unwrapReply,
 } from '../../test/apiClient';
@@ -28,14 +28,8 @@ function uploadLogo({ client }, content) {
   return client.put('/account/logo', form);
 }
 
-async function signUpPremiumOwner() {
-  const owner = await signUpOwner(server);
-  await grantPremium(server, owner);
-  return owner;
-}
-
 test('the logo is on the fill page, the record page and the PDF only while the plan is premium', async () => {
-  const owner = await signUpPremiumOwner();
+  const owner = await signUpPremiumOwner(server);
   const { logoUrl } = unwrapReply(
     await uploadLogo(owner, await createPng({ width: 301, height: 97 })),
   );
@@ -69,7 +63,7 @@ test('the logo is on the fill page, the record page and the PDF only while the p
 });
 
 test('a replaced or removed logo loses its URL and its file', async () => {
-  const owner = await signUpPremiumOwner();
+  const owner = await signUpPremiumOwner(server);
   const listFiles = () =>
     listStoredKeys(server.context.mediaStorage, owner.user.id);
   const first = unwrapReply(await uploadLogo(owner, await createPng()));
@@ -99,7 +93,7 @@ test('a free plan, a file that is no image and an oversized file are refused, an
   );
   expect(freeReply.data.code).toBe('premium_required');
 
-  const owner = await signUpPremiumOwner();
+  const owner = await signUpPremiumOwner(server);
   const { logoUrl } = unwrapReply(await uploadLogo(owner, await createPng()));
   expect((await uploadLogo(owner, 'plain text')).data.code).toBe(
     'invalid_media',

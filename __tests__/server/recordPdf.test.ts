@@ -1,4 +1,5 @@
 import {
+  downloadFile,
   grantPremium,
   publishTemplate,
   signUpOwner,
@@ -15,7 +16,6 @@ import {
 } from '../../test/mediaUpload';
 import { readPdf } from '../../test/readPdf';
 import {
-  downloadFile,
   FULL_RECORD_TEXTS,
   PHOTO_SIZE,
   POSTER_SIZE,

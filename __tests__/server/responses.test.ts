@@ -1,16 +1,18 @@
 import {
   createClient,
-  grantPremium,
+  downloadFile,
   publishTemplate,
   signUpOwner,
+  signUpPremiumOwner,
   startResponse,
   submitAnswers,
 } from '../../test/apiClient';
 import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { startFakeServer } from '../../test/fakeServer';
 import { listStoredKeys } from '../../test/mediaForm';
+import { readCsv } from '../../test/readExport';
 import { readPdf } from '../../test/readPdf';
-import { downloadFile, readCsv, submitFullRecord } from '../../test/records';
+import { submitFullRecord } from '../../test/records';
 import { waitUntil } from '../../test/waitUntil';
 
 let server;
@@ -19,8 +21,7 @@ let question;
 let template;
 beforeAll(async () => {
   server = await startFakeServer();
-  owner = await signUpOwner(server);
-  await grantPremium(server, owner);
+  owner = await signUpPremiumOwner(server);
 });
 beforeEach(async () => {
   question = buildQuestion('shortText');

@@ -1,14 +1,16 @@
 import {
   createClient,
   createTemplate,
-  grantPremium,
+  fetchTemplate,
   publishTemplate,
   signUpOwner,
+  signUpPremiumOwner,
   startResponse,
   submitAnswers,
 } from '../../test/apiClient';
 import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { startFakeServer } from '../../test/fakeServer';
+import { fetchResponse } from '../../test/storedResponses';
 
 let server;
 let owner;
@@ -18,8 +20,7 @@ let numberQuestion;
 let answers;
 beforeAll(async () => {
   server = await startFakeServer();
-  owner = await signUpOwner(server);
-  await grantPremium(server, owner);
+  owner = await signUpPremiumOwner(server);
 });
 beforeEach(async () => {
   textQuestion = buildQuestion('shortText', { required: true });
@@ -35,10 +36,8 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-const readResponse = async id =>
-  (await owner.client.get(`/responses/${id}`)).data;
 const countResponses = async () =>
-  (await owner.client.get(`/templates/${template.id}`)).data.responseCount;
+  (await fetchTemplate(owner, template)).responseCount;
 
 test('ten concurrent submits store one response, and a repeat succeeds after the link closes', async () => {
   const { id, client } = await startResponse(server, template);
@@ -47,7 +46,7 @@ test('ten concurrent submits store one response, and a repeat succeeds after the
   await owner.client.post(`/templates/${template.id}/close`);
   replies.push(await submit());
 
-  const stored = await readResponse(id);
+  const stored = await fetchResponse(owner, id);
   expect(stored.answers).toMatchObject(answers);
   expect(replies.map(reply => reply.data)).toEqual(
     Array(11).fill({
@@ -89,7 +88,8 @@ test('a response is validated against the version that it started with', async (
     ...template,
     questions: [textQuestion, buildQuestion('date', { required: true })],
   });
-  const stored = await readResponse(
+  const stored = await fetchResponse(
+    owner,
     await submitAnswers(server, template, answers),
   );
   expect(stored).toMatchObject({
@@ -106,7 +106,7 @@ test('text is stored without NUL characters and unpaired surrogates, and otherwi
     [{ questionId: textQuestion.id, textValue: "a\0b\uD83D $1 $id '\\ 😀" }],
     { respondentName: 'Zo\0ë' },
   );
-  expect(await readResponse(id)).toMatchObject({
+  expect(await fetchResponse(owner, id)).toMatchObject({
     respondentName: 'Zoë',
     answers: [{ textValue: "ab $1 $id '\\ 😀" }],
   });
@@ -143,7 +143,7 @@ test.each([false, true])(
       responder.token,
     );
     await client.post(`/responses/${id}/submit`, { answers, isAnonymous });
-    expect(await readResponse(id)).toMatchObject({
+    expect(await fetchResponse(owner, id)).toMatchObject({
       respondentUserId: isAnonymous ? null : responder.user.id,
       respondentName: isAnonymous ? null : 'Field Engineer',
     });

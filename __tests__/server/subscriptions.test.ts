@@ -4,9 +4,8 @@ import { createStoreReceiptVerifier } from '../../server/src/adapters/storeRecei
 import { systemClock } from '../../server/src/context';
 import { setGrantedPlan } from '../../server/src/services/plans';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../server/src/utils/time';
-import { signUpOwner } from '../../test/apiClient';
+import { fetchAccount, signUpOwner } from '../../test/apiClient';
 import {
-  getAccount,
   postReceipt,
   startBillingServer,
 } from '../../test/stores/billingServer';
@@ -54,7 +53,7 @@ async function subscribeOwner() {
 }
 
 async function getPlan() {
-  return (await getAccount(owner)).plan;
+  return (await fetchAccount(owner)).plan;
 }
 
 describe('Google Play', () => {
@@ -96,7 +95,7 @@ describe('Google Play', () => {
     purchase.subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';
     lineItem.autoRenewingPlan = {};
     await server.verifyAt(server.getTime(DAY_MS));
-    expect(await getAccount(owner)).toMatchObject({
+    expect(await fetchAccount(owner)).toMatchObject({
       plan: 'free',
       planRenewsAt: null,
       renewingStoreName: null,
@@ -147,7 +146,7 @@ describe('expiry', () => {
     purchase.subscriptionState = 'SUBSCRIPTION_STATE_CANCELED';
     lineItem.autoRenewingPlan = {};
     await server.verifyAt(expiresAt, -MINUTE_MS);
-    expect(await getAccount(owner)).toMatchObject({
+    expect(await fetchAccount(owner)).toMatchObject({
       plan: 'premium',
       planRenewsAt: lineItem.expiryTime,
       renewingStoreName: null,
@@ -166,7 +165,7 @@ describe('expiry', () => {
 
     lineItem.expiryTime = server.getTime(30 * DAY_MS).toISOString();
     await server.verifyAt(expiresAt, 15 * MINUTE_MS);
-    expect((await getAccount(owner)).planRenewsAt).toBe(lineItem.expiryTime);
+    expect((await fetchAccount(owner)).planRenewsAt).toBe(lineItem.expiryTime);
   });
 
   test.each([500, 429, 401])(
@@ -211,7 +210,7 @@ test('of accounts that send one receipt at once, exactly one gets it', async () 
     owners.map(account => postReceipt(account, receipt)),
   );
   expect(replies.map(reply => reply.status).sort()).toEqual([200, 409, 409]);
-  const accounts = await Promise.all(owners.map(getAccount));
+  const accounts = await Promise.all(owners.map(fetchAccount));
   expect(accounts.map(account => account.plan).sort()).toEqual([
     'free',
     'free',
@@ -222,13 +221,13 @@ test('of accounts that send one receipt at once, exactly one gets it', async () 
 test("an operator's grant and a subscription do not undo each other", async () => {
   await setGrantedPlan(server.context, owner.user.id, 'premium');
   const { purchase, lineItem, expiresAt } = await subscribeOwner();
-  expect(await getAccount(owner)).toMatchObject({
+  expect(await fetchAccount(owner)).toMatchObject({
     planRenewsAt: null,
     renewingStoreName: 'playStore',
   });
 
   await setGrantedPlan(server.context, owner.user.id, 'free');
-  expect(await getAccount(owner)).toMatchObject({
+  expect(await fetchAccount(owner)).toMatchObject({
     plan: 'premium',
     planRenewsAt: lineItem.expiryTime,
   });
@@ -236,7 +235,7 @@ test("an operator's grant and a subscription do not undo each other", async () =
   await setGrantedPlan(server.context, owner.user.id, 'premium');
   purchase.subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';
   await server.verifyAt(expiresAt, DAY_MS);
-  expect(await getAccount(owner)).toMatchObject({
+  expect(await fetchAccount(owner)).toMatchObject({
     plan: 'premium',
     planRenewsAt: null,
   });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { publishTemplate } from '../../test/apiClient';
 import { buildQuestion, buildTemplateInput } from '../../test/factories';
 import { startFaultProxy, type FaultProxy } from '../../test/faultProxy';
-import { listStoredResponses } from '../../test/storedResponses';
+import { summarizeStoredAnswers } from '../../test/storedResponses';
 import { test as baseTest, expect } from './fixtures';
 
 /** In these tests the browser reaches the server through a proxy, as its service worker does too. */
@@ -28,13 +28,8 @@ export const test = baseTest.extend({
       shareUrl: `${faultProxy.url}/f/${template.shareSlug}`,
     });
   },
-  /** Returns each stored response as the text or media kind of its answers. */
   listStoredAnswers: ({ owner, template }, provide) =>
-    provide(async () =>
-      (await listStoredResponses(owner, template)).map(({ answers }) =>
-        answers.map(answer => answer.textValue ?? answer.media.kind),
-      ),
-    ),
+    provide(() => summarizeStoredAnswers(owner, template)),
 });
 
 export async function setAirplaneMode(

@@ -1,7 +1,7 @@
-import type { Receipt, User } from '@inkfield/core';
+import type { Receipt } from '@inkfield/core';
 import type { AxiosResponse } from 'axios';
 import { verifySubscriptionsJob } from '../../server/src/jobs/billingJobs';
-import { unwrapReply, type TestOwner } from '../apiClient';
+import { type TestOwner } from '../apiClient';
 import { startFakeServer, type FakeServer } from '../fakeServer';
 import { startMockStores, type MockStores } from './mockStores';
 
@@ -44,8 +44,4 @@ export function postReceipt(
   receipt: Receipt,
 ): Promise<AxiosResponse> {
   return client.post('/billing/receipts', receipt);
-}
-
-export async function getAccount({ client }: TestOwner): Promise<User> {
-  return unwrapReply(await client.get<User>('/account'));
 }

@@ -10,16 +10,17 @@ const VIEWPORTS = {
   wide: { width: 1440, height: 900 },
 };
 
+/** Chromium logs the HTTP status of a closed form, an unknown record and a version conflict. */
+const EXPECTED_STATUS_PATTERN =
+  /status of (403 .*\/f|404 .*\/r|409 .*\/templates)\/[\w-]+$/;
+
 function collectConsoleErrors(page) {
   const errors = [];
   page.on('pageerror', error => errors.push(error.message));
   page.on('console', message => {
-    const { url } = message.location();
-    // Chromium logs the HTTP status of the pages for a closed form and an unknown record.
-    const isPageStatus =
-      /\/[fr]\/[\w-]+$/.test(url) && /status of 4\d\d/.test(message.text());
-    if (message.type() === 'error' && !isPageStatus) {
-      errors.push(`${message.text()} url=${url}`);
+    const text = `${message.text()} url=${message.location().url}`;
+    if (message.type() === 'error' && !EXPECTED_STATUS_PATTERN.test(text)) {
+      errors.push(text);
     }
   });
   return errors;

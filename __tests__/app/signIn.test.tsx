@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { signUpOwner, TEST_PASSWORD } from '../../test/apiClient';
 import { startFakeServer } from '../../test/app/fakeServer';
 import {
@@ -70,4 +71,23 @@ test('a revoked token returns to Sign in with the reason', async () => {
   await owner.client.post('/auth/logout');
   await renderApp(server, { session: owner });
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
+test('a password is hidden until its button shows it', async () => {
+  await renderApp(server);
+  await fillField('Password', TEST_PASSWORD);
+  const getInput = () => screen.getByDisplayValue(TEST_PASSWORD);
+  expect(getInput()).toHaveProp('secureTextEntry', true);
+
+  await pressButton('Show what you typed');
+  expect(getInput()).toHaveProp('secureTextEntry', false);
+});
+
+test('VoiceOver reads the error of a field', async () => {
+  await renderApp(server);
+  await pressButton('Sign in');
+  await screen.findByText('Enter your e-mail address.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter your e-mail address.',
+  );
 });

@@ -22,7 +22,7 @@ import { signIn } from './fixtures';
 import { getButton, getLink, getTextbox } from './locators';
 import { waitUntilCached } from './offline';
 
-export interface TourContext {
+interface TourContext {
   page: Page;
   owner: TestOwner;
   server: FakeServer;

@@ -1,8 +1,8 @@
 import { useLinkProps } from '@react-navigation/native';
 import type { AnalyticsQuery, ChangeFilter } from '../api/analytics';
 import Button from '../components/Button';
-import { ALL_DATES } from '../components/DateRangeFilter';
 import EmptyState from '../components/EmptyState';
+import { ALL_DATES } from '../utils/dateRanges';
 
 interface NoResponsesProps {
   query: AnalyticsQuery;

@@ -2,9 +2,10 @@ import { useLinkProps, StackActions } from '@react-navigation/native';
 import { View } from 'react-native';
 import AppIcon, { type AppIconName } from '../components/AppIcon';
 import AppText from '../components/AppText';
+import { useCardStyles } from '../components/cardStyles';
 import Touchable from '../components/Touchable';
 import type { StackRoutes } from '../navigation/types';
-import { defineStyles, RADII, SIZES, SPACING } from '../theme';
+import { defineStyles, RADII, SPACING } from '../theme';
 
 interface StarterCardProps {
   icon: AppIconName;
@@ -23,13 +24,14 @@ export default function StarterCard({
   params,
 }: StarterCardProps) {
   const styles = useStyles();
+  const cardStyles = useCardStyles();
   const builderLink = useLinkProps({
     screen: 'TemplateBuilder',
     params,
     action: StackActions.replace('TemplateBuilder', params),
   });
   return (
-    <Touchable {...builderLink} style={styles.card}>
+    <Touchable {...builderLink} style={[cardStyles.card, styles.card]}>
       <View style={styles.icon}>
         <AppIcon name={icon} color="onPrimaryContainer" />
       </View>
@@ -55,10 +57,6 @@ const useStyles = defineStyles(palette => ({
     flexBasis: 300,
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: SPACING.md,
-    padding: SIZES.cardPadding,
-    borderRadius: RADII.card,
-    backgroundColor: palette.surface,
   },
   icon: {
     padding: 12,

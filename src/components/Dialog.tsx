@@ -10,7 +10,7 @@ import { defineStyles, RADII, SIZES, SPACING } from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
-import { useFocusRestoration } from './useFocusRestoration';
+import { useDialogFocus } from './useDialogFocus';
 
 export interface DialogProps {
   title: string;
@@ -49,7 +49,7 @@ export default function Dialog({
   children,
 }: DialogProps & { isDocked?: boolean }) {
   const styles = useStyles();
-  useFocusRestoration();
+  useDialogFocus();
   return (
     <Modal
       transparent

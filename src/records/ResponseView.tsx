@@ -8,10 +8,11 @@ import { FlatList, View } from 'react-native';
 import { useGetResponseQuery } from '../api/responses';
 import QueryBoundary from '../components/QueryBoundary';
 import { defineStyles, RADII, SIZES, SPACING } from '../theme';
+import DeleteAction from './DeleteAction';
 import PhotoViewer from './PhotoViewer';
 import RecordEntryView from './RecordEntryView';
 import RecordHeader from './RecordHeader';
-import { DeleteAction, SharingActions } from './ResponseActions';
+import SharingActions from './SharingActions';
 
 /** A record of up to this many questions is rendered whole, so that the browser's Find covers it. */
 const INITIAL_ENTRY_COUNT = 150;

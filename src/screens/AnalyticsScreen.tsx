@@ -10,13 +10,13 @@ import {
   type ChangeFilter,
 } from '../api/analytics';
 import Button from '../components/Button';
-import { parseDateRange } from '../components/DateRangeFilter';
 import ErrorBanner from '../components/ErrorBanner';
 import QueryBoundary from '../components/QueryBoundary';
 import Screen from '../components/Screen';
 import type { ScreenProps } from '../navigation/types';
 import { useFileExport } from '../records/useFileExport';
 import { SPACING } from '../theme';
+import { parseDateRange } from '../utils/dateRanges';
 
 export default function AnalyticsScreen({
   route: { params },

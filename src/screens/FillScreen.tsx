@@ -4,7 +4,9 @@ import { useGetAccountQuery, usePlan } from '../api/account';
 import { useGetTemplateQuery } from '../api/templates';
 import FormScreen from '../fill/FormScreen';
 import type { ScreenProps } from '../navigation/types';
+import { selectResponse } from '../queue/selectors';
 import SubmittedResponseLink from '../records/SubmittedResponseLink';
+import { useAppSelector } from '../store/hooks';
 
 export default function FillScreen({ navigation, route }: ScreenProps<'Fill'>) {
   const { templateId, responseId } = route.params;
@@ -12,6 +14,10 @@ export default function FillScreen({ navigation, route }: ScreenProps<'Fill'>) {
   const { data: user } = useGetAccountQuery();
   const logoUrl = (usePlan() === 'premium' && user?.logoUrl) || null;
   const target = useMemo(() => ({ templateId }), [templateId]);
+  const submittedId = useAppSelector(state => {
+    const response = selectResponse(state, responseId);
+    return response?.status === 'submitted' ? response.serverId : undefined;
+  });
   const template = query.currentData;
   const form = useMemo((): FormDefinition | undefined => {
     if (!template) {
@@ -27,7 +33,7 @@ export default function FillScreen({ navigation, route }: ScreenProps<'Fill'>) {
       query={{ ...query, data: form }}
       responseId={responseId}
       actions={
-        !!responseId && <SubmittedResponseLink responseId={responseId} />
+        !!submittedId && <SubmittedResponseLink responseId={submittedId} />
       }
       onResponseChange={id => navigation.setParams({ responseId: id })}
     />

@@ -7,6 +7,7 @@ import { useLinkProps } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/AppText';
+import { useCardStyles } from '../components/cardStyles';
 import Row from '../components/Row';
 import Touchable from '../components/Touchable';
 import { defineStyles, RADII, SIZES, SPACING } from '../theme';
@@ -47,6 +48,7 @@ export default memo(function TemplateListItem({
   isWide,
 }: TemplateListItemProps) {
   const styles = useStyles();
+  const cardStyles = useCardStyles();
   const link = useLinkProps({
     screen: 'TemplateDetail',
     params: { templateId: template.id },
@@ -69,7 +71,7 @@ export default memo(function TemplateListItem({
       </AppText>
     </Touchable>
   ) : (
-    <Touchable {...link} style={styles.card}>
+    <Touchable {...link} style={cardStyles.card}>
       <View style={styles.cardHeading}>
         <AppText variant="section" numberOfLines={2} style={styles.titleCell}>
           {template.title}
@@ -90,12 +92,6 @@ export default memo(function TemplateListItem({
 });
 
 const useStyles = defineStyles(palette => ({
-  card: {
-    gap: SPACING.md,
-    padding: SIZES.cardPadding,
-    borderRadius: RADII.card,
-    backgroundColor: palette.surface,
-  },
   cardHeading: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -1,4 +1,4 @@
-import { formatCount, LIMITS } from '@inkfield/core';
+import { LIMITS } from '@inkfield/core';
 import { useId, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -7,58 +7,15 @@ import Button from '../../components/Button';
 import FieldError from '../../components/FieldError';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
-import Sheet from '../../components/Sheet';
-import TextField from '../../components/TextField';
 import { SPACING } from '../../theme';
-import { appendOptions, insertOptions, setOptionTexts } from '../model/options';
-import { parsePastedList } from '../model/pastedList';
+import {
+  insertOptions,
+  parseOptionTexts,
+  setOptionTexts,
+} from '../model/options';
 import { AUTO_HEIGHT_PROPS } from './autoHeight';
+import PasteOptionsSheet from './PasteOptionsSheet';
 import type { EditorProps } from './types';
-
-function parseOptionTexts(pastedText: string): string[] {
-  return parsePastedList(pastedText).map(({ text }) => text);
-}
-
-function PasteOptionsSheet({
-  question,
-  onChange,
-  onClose,
-}: EditorProps & { onClose: () => void }) {
-  const [text, setText] = useState('');
-  const texts = parseOptionTexts(text);
-  const changes = appendOptions(question, texts);
-  const excessCount = changes.options.length - LIMITS.maxOptionCount;
-  return (
-    <Sheet
-      title="Paste options"
-      onClose={onClose}
-      actions={
-        <Button
-          label={`Add ${formatCount(texts.length, 'option')}`}
-          disabled={texts.length === 0 || excessCount > 0}
-          onPress={() => {
-            onClose();
-            onChange(changes);
-          }}
-        />
-      }
-    >
-      <TextField
-        label="List"
-        hint="One option on each line. Bullets and numbering are removed."
-        error={
-          excessCount > 0
-            ? `A question can have ${LIMITS.maxOptionCount} options. Remove ${excessCount}.`
-            : null
-        }
-        multiline
-        autoFocus
-        value={text}
-        onChangeText={setText}
-      />
-    </Sheet>
-  );
-}
 
 export default function OptionsEditor(props: EditorProps) {
   const { question, errors, onChange } = props;

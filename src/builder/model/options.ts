@@ -1,4 +1,5 @@
 import type { EditableQuestion } from './editableTemplate';
+import { parsePastedList } from './pastedList';
 
 type OptionList = Pick<EditableQuestion, 'options' | 'nextOptionKey'>;
 
@@ -47,4 +48,8 @@ export function setOptionTexts(
     index + 1,
     otherTexts,
   );
+}
+
+export function parseOptionTexts(pastedText: string): string[] {
+  return parsePastedList(pastedText).map(({ text }) => text);
 }

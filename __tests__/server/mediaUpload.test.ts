@@ -287,12 +287,12 @@ describe('failures', () => {
 
   test('the file survives when the database commits and its reply is lost', async () => {
     const { database } = server.context;
-    const { queryRows } = database;
+    const { queryPrepared } = database;
     jest
-      .spyOn(database, 'queryRows')
-      .mockImplementation(async (sql: string, bind) => {
-        const rows = await queryRows(sql, bind);
-        if (sql.includes('INSERT INTO media')) {
+      .spyOn(database, 'queryPrepared')
+      .mockImplementation(async (statement, bind) => {
+        const rows = await queryPrepared(statement, bind);
+        if (statement.text.includes('INSERT INTO media')) {
           throw createUnavailableError(new Error('Injected'));
         }
         return rows;

@@ -10,6 +10,7 @@ import {
 import { Umzug, type UmzugStorage } from 'umzug';
 import { StartupError } from './config';
 import { defineModels, type Models } from './models';
+import { executeStatement, type PreparedStatement } from './preparedStatements';
 
 export interface Database extends Models {
   url: string;
@@ -19,6 +20,10 @@ export interface Database extends Models {
     sql: string,
     bind?: Record<string, unknown>,
     transaction?: Transaction,
+  ): Promise<Row[]>;
+  queryPrepared<Row extends object>(
+    statement: PreparedStatement,
+    bind: Record<string, unknown>,
   ): Promise<Row[]>;
 }
 
@@ -58,6 +63,8 @@ export function createDatabase(url: string, poolSize: number): Database {
     sequelize,
     queryRows: (sql, bind, transaction) =>
       sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
+    queryPrepared: (statement, bind) =>
+      executeStatement(sequelize, statement, bind),
   };
 }
 

@@ -56,7 +56,9 @@ export function stripJpegMetadata(content: Buffer): Buffer | null {
   ) {
     const marker = content[offset + 1] ?? 0;
     if (marker === END_OF_IMAGE) {
-      return Buffer.concat([...segments, content.subarray(offset, offset + 2)]);
+      segments.push(content.subarray(offset, offset + 2));
+      const byteCount = segments.reduce((sum, { length }) => sum + length, 0);
+      return byteCount === content.length ? content : Buffer.concat(segments);
     }
     const isMetadata = marker === COMMENT || (marker >= 0xe0 && marker <= 0xef);
     if (

@@ -2,6 +2,7 @@ import type { MediaKind } from '@inkfield/core';
 import type { Attributes } from 'sequelize';
 import type { AppContext } from '../context';
 import type { MediaRow } from '../models/Media';
+import { prepareStatement } from '../preparedStatements';
 import type { ResponseScope } from './storageKeys';
 
 export type MediaState = Omit<Attributes<MediaRow>, 'updatedAt'>;
@@ -44,7 +45,7 @@ export function createInitialState(
  * One statement holds no lock across a round trip. It locks the response, the usage row and
  * the media row in that order, and writes only if the row still has the chunks that were read.
  */
-const SAVE_STATE_SQL = `
+const SAVE_STATE_STATEMENT = prepareStatement(`
   WITH open_response AS (
     SELECT id FROM responses WHERE id = $responseId AND status <> 'submitted' FOR NO KEY UPDATE
   ), within_quota AS (
@@ -68,7 +69,7 @@ const SAVE_STATE_SQL = `
     UPDATE responses SET status = $responseStatus
     WHERE id = $responseId AND status <> $responseStatus AND EXISTS (SELECT 1 FROM saved)
   )
-  SELECT id FROM saved`;
+  SELECT id FROM saved`);
 
 export function getStoredBytes({ bytes, thumbnailBytes }: MediaState): number {
   return bytes + (thumbnailBytes ?? 0);
@@ -84,7 +85,7 @@ export async function saveState(
   nextState: MediaState,
   quotaBytes: number,
 ): Promise<boolean> {
-  const rows = await database.queryRows(SAVE_STATE_SQL, {
+  const rows = await database.queryPrepared(SAVE_STATE_STATEMENT, {
     responseId: nextState.ownerResponseId,
     ownerId: nextState.ownerId,
     addedBytes: getStoredBytes(nextState) - getStoredBytes(previousState),

@@ -5,25 +5,20 @@ import {
   type ErrorCode,
 } from '@inkfield/core';
 import type { ErrorRequestHandler } from 'express';
-import {
-  ConnectionError,
-  DatabaseError,
-  ForeignKeyConstraintError,
-} from 'sequelize';
+import { ConnectionError, DatabaseError } from 'sequelize';
 import { ValidationError } from 'yup';
 import type { AppContext } from '../context';
 import { ApiError, createFieldError, createUnavailableError } from '../errors';
 import { sendPage } from './pages';
 
-/** SQLSTATE classes for a lost connection, a rollback, exhausted resources, a shutdown and I/O errors; a read-only standby. */
-const TRANSIENT_SQLSTATE_PATTERN = /^(?:08|40|53|57|58|25006)/;
+/**
+ * SQLSTATE classes for a lost connection, a rollback, exhausted resources, a shutdown and I/O errors;
+ * a read-only standby; and a foreign key whose row was deleted concurrently, where the retry gets the specific refusal.
+ */
+const TRANSIENT_SQLSTATE_PATTERN = /^(?:08|40|53|57|58|25006|23503)/;
 
 function isTransientDatabaseError(error: unknown): boolean {
-  // A foreign key fails only when its row was deleted concurrently; the retry gets the specific refusal.
-  if (
-    error instanceof ConnectionError ||
-    error instanceof ForeignKeyConstraintError
-  ) {
+  if (error instanceof ConnectionError) {
     return true;
   }
   if (!(error instanceof DatabaseError)) {

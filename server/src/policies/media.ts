@@ -15,6 +15,7 @@ import {
   type UploadDeclaration,
 } from '../media/uploadState';
 import type { MediaRow } from '../models/Media';
+import { prepareStatement } from '../preparedStatements';
 import { getTemplateVersion } from '../services/templateVersions';
 import {
   assertAcceptsSubmission,
@@ -64,6 +65,13 @@ interface AccountRow {
   state: MediaState | null;
   uploadCount: number;
 }
+
+const FIND_ACCOUNT_STATEMENT = prepareStatement(`
+  SELECT u.plan, u."planRenewsAt", mu.bytes::float8 AS "usedBytes",
+         (SELECT to_json(m) FROM media m WHERE m.id = $mediaId) AS state,
+         (SELECT count(*) FILTER (WHERE "questionId" = $questionId)::integer
+          FROM media WHERE "ownerResponseId" = $responseId) AS "uploadCount"
+  FROM users u JOIN media_usage mu ON mu."ownerId" = u.id WHERE u.id = $ownerId`);
 
 function assertSameUpload(state: MediaState, request: UploadRequest): void {
   if (state.ownerResponseId !== request.responseId) {
@@ -116,12 +124,8 @@ export async function findUpload(
     request.tokenHash,
   );
   const { id: responseId, templateId, ownerId } = submission;
-  const [account] = await database.queryRows<AccountRow>(
-    `SELECT u.plan, u."planRenewsAt", mu.bytes::float8 AS "usedBytes",
-            (SELECT to_json(m) FROM media m WHERE m.id = $mediaId) AS state,
-            (SELECT count(*) FILTER (WHERE "questionId" = $questionId)::integer
-             FROM media WHERE "ownerResponseId" = $responseId) AS "uploadCount"
-     FROM users u JOIN media_usage mu ON mu."ownerId" = u.id WHERE u.id = $ownerId`,
+  const [account] = await database.queryPrepared<AccountRow>(
+    FIND_ACCOUNT_STATEMENT,
     {
       ownerId,
       responseId,

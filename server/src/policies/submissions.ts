@@ -5,6 +5,7 @@ import {
 } from '@inkfield/core';
 import type { AppContext } from '../context';
 import { createNotFoundError } from '../errors';
+import { prepareStatement } from '../preparedStatements';
 import { assertLinkIsOpen } from './templates';
 
 /** A response as seen by the holder of its response token. */
@@ -22,6 +23,13 @@ export interface Submission {
   notifyOnResponse: boolean;
 }
 
+const FIND_SUBMISSION_STATEMENT = prepareStatement(`
+  SELECT r.id, r."templateId", r."templateVersion", r.status, r."isViaLink", r."submittedAt",
+         r."answersHash", t."ownerId", t.status AS "templateStatus",
+         t."deletedAt" AS "templateDeletedAt", t."notifyOnResponse"
+  FROM responses r JOIN templates t ON t.id = r."templateId"
+  WHERE r.id = $responseId AND r."tokenHash" = $tokenHash`);
+
 /** Returns the response `responseId`. With the hash of another token it is not found. */
 export async function findSubmission(
   { database }: AppContext,
@@ -29,14 +37,10 @@ export async function findSubmission(
   tokenHash: string,
 ): Promise<Submission> {
   const [submission] = isUuid(responseId)
-    ? await database.queryRows<Submission>(
-        `SELECT r.id, r."templateId", r."templateVersion", r.status, r."isViaLink", r."submittedAt",
-                r."answersHash", t."ownerId", t.status AS "templateStatus",
-                t."deletedAt" AS "templateDeletedAt", t."notifyOnResponse"
-         FROM responses r JOIN templates t ON t.id = r."templateId"
-         WHERE r.id = $responseId AND r."tokenHash" = $tokenHash`,
-        { responseId, tokenHash },
-      )
+    ? await database.queryPrepared<Submission>(FIND_SUBMISSION_STATEMENT, {
+        responseId,
+        tokenHash,
+      })
     : [];
   if (!submission) {
     throw createNotFoundError('response');

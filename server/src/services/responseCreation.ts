@@ -6,6 +6,10 @@ import {
   findSubmission,
 } from '../policies/submissions';
 import { assertLinkIsOpen } from '../policies/templates';
+import {
+  prepareStatement,
+  type PreparedStatement,
+} from '../preparedStatements';
 
 interface NewResponse {
   id: string;
@@ -17,6 +21,20 @@ interface NewResponse {
 /** Selects the template: by `id` once its owner is authorized, or by `shareSlug` for anyone. */
 type TemplateSelector = { id: string } | { shareSlug: string };
 
+function prepareInsert(templateCondition: string): PreparedStatement {
+  return prepareStatement(`
+    INSERT INTO responses (id, "templateId", "templateVersion", "tokenHash", "isViaLink", "startedAt")
+    SELECT $id, id, $templateVersion, $tokenHash, $isViaLink, $startedAt FROM templates
+    WHERE ${templateCondition} AND "deletedAt" IS NULL AND version >= $templateVersion
+    ON CONFLICT (id) DO NOTHING
+    RETURNING id, status`);
+}
+
+const INSERT_BY_LINK_STATEMENT = prepareInsert(
+  `"shareSlug" = $key AND status = 'published'`,
+);
+const INSERT_BY_ID_STATEMENT = prepareInsert('id = $key');
+
 /** Creates a response. A repeat with the same token returns the response's current status. */
 export async function createResponse(
   { database, clock }: AppContext,
@@ -24,13 +42,8 @@ export async function createResponse(
   { id, templateVersion, startedAt, tokenHash }: NewResponse,
 ): Promise<CreateResponseResult> {
   const isViaLink = 'shareSlug' in selector;
-  const [createdResponse] = await database.queryRows<CreateResponseResult>(
-    `INSERT INTO responses (id, "templateId", "templateVersion", "tokenHash", "isViaLink", "startedAt")
-     SELECT $id, id, $templateVersion, $tokenHash, $isViaLink, $startedAt FROM templates
-     WHERE ${isViaLink ? `"shareSlug" = $key AND status = 'published'` : 'id = $key'}
-       AND "deletedAt" IS NULL AND version >= $templateVersion
-     ON CONFLICT (id) DO NOTHING
-     RETURNING id, status`,
+  const [createdResponse] = await database.queryPrepared<CreateResponseResult>(
+    isViaLink ? INSERT_BY_LINK_STATEMENT : INSERT_BY_ID_STATEMENT,
     {
       id,
       templateVersion,

@@ -14,6 +14,7 @@ import {
   findSubmission,
   type Submission,
 } from '../policies/submissions';
+import { prepareStatement } from '../preparedStatements';
 import { hashText } from '../utils/tokens';
 import {
   assertMediaIsUploaded,
@@ -22,7 +23,7 @@ import {
 import { getTemplateVersion } from './templateVersions';
 
 /** One statement is atomic and takes one round trip; of concurrent submits, only the first matches the row. */
-const SUBMIT_SQL = `
+const SUBMIT_STATEMENT = prepareStatement(`
   WITH submitted AS (
     UPDATE responses SET
       status = 'submitted', "submittedAt" = $submittedAt, "clientSubmittedAt" = $clientSubmittedAt,
@@ -41,7 +42,7 @@ const SUBMIT_SQL = `
            submitted."submittedAt", submitted."templateVersion"
     FROM submitted, json_populate_recordset(NULL::answers, $answers) WITH ORDINALITY a
   )
-  SELECT id FROM submitted`;
+  SELECT id FROM submitted`);
 
 interface SubmitRequest extends SubmitResponseBody {
   responseId: string;
@@ -100,20 +101,23 @@ export async function submitResponse(
   const submittedAt = context.clock.now().toISOString();
   const respondentName =
     (!isAnonymous && (request.respondentName || user?.displayName)) || null;
-  const [submittedRow] = await context.database.queryRows(SUBMIT_SQL, {
-    id,
-    submittedAt,
-    clientSubmittedAt: clientSubmittedAt
-      ? new Date(clientSubmittedAt).toISOString()
-      : null,
-    respondentUserId: (!isAnonymous && user?.id) || null,
-    respondentName,
-    answers: JSON.stringify(addChoiceMasks(questions, answers)),
-    answersHash,
-    searchText: createSearchText(respondentName, answers),
-    hiddenQuestionIndexes: listHiddenQuestionIndexes(questions, answers),
-    isNotificationPending: submission.notifyOnResponse,
-  });
+  const [submittedRow] = await context.database.queryPrepared(
+    SUBMIT_STATEMENT,
+    {
+      id,
+      submittedAt,
+      clientSubmittedAt: clientSubmittedAt
+        ? new Date(clientSubmittedAt).toISOString()
+        : null,
+      respondentUserId: (!isAnonymous && user?.id) || null,
+      respondentName,
+      answers: JSON.stringify(addChoiceMasks(questions, answers)),
+      answersHash,
+      searchText: createSearchText(respondentName, answers),
+      hiddenQuestionIndexes: listHiddenQuestionIndexes(questions, answers),
+      isNotificationPending: submission.notifyOnResponse,
+    },
+  );
   return submittedRow
     ? { id, status: 'submitted', submittedAt }
     : getRepeatResult(

@@ -8,6 +8,7 @@ import {
 } from '@inkfield/core';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
+import { prepareStatement } from '../preparedStatements';
 
 function createAnswersError(details: AnswerError[]): ApiError {
   return new ApiError('invalid_answers', 'Some answers need to be corrected.', {
@@ -53,6 +54,9 @@ export function validateSubmittedAnswers(
   return answers;
 }
 
+const LIST_UPLOADED_MEDIA_STATEMENT = prepareStatement(`
+  SELECT id, "questionId" FROM media WHERE "ownerResponseId" = $responseId AND "uploadState" = 'uploaded'`);
+
 /** Throws unless each media answer has its own file, uploaded for that question of `responseId`. */
 export async function assertMediaIsUploaded(
   { database }: AppContext,
@@ -63,11 +67,10 @@ export async function assertMediaIsUploaded(
   if (mediaAnswers.length === 0) {
     return;
   }
-  const uploadedMedia = await database.Media.findAll({
-    attributes: ['id', 'questionId'],
-    where: { ownerResponseId: responseId, uploadState: 'uploaded' },
-    raw: true,
-  });
+  const uploadedMedia = await database.queryPrepared<{
+    id: string;
+    questionId: string;
+  }>(LIST_UPLOADED_MEDIA_STATEMENT, { responseId });
   const questionIdByMediaId = new Map<string | undefined, string>(
     uploadedMedia.map(media => [media.id, media.questionId]),
   );

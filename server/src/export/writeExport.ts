@@ -2,8 +2,7 @@ import { createReadStream } from 'node:fs';
 import { appendFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import type { Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { Readable, type Writable } from 'node:stream';
 import type { ExportFormat, RemoteFile, ResponseFilter } from '@inkfield/core';
 import { ObjectNotFoundError } from '../adapters/mediaStorage';
 import type { AppContext } from '../context';
@@ -11,6 +10,7 @@ import { withTemporaryDirectory } from '../media/temporaryFiles';
 import type { TemplateRow } from '../models/Template';
 import { createFileName } from '../services/downloads';
 import { getZonedCalendarDate } from '../utils/dateRange';
+import { sendStream } from '../utils/streams';
 import { listQuestionColumns, type QuestionColumn } from './columns';
 import { BYTE_ORDER_MARK, createCsvFormatter } from './csv';
 import { readResponseBatches } from './responseBatches';
@@ -155,14 +155,10 @@ export async function writeExport(
 ): Promise<void> {
   const columns = await listQuestionColumns(context, template);
   const chunks = generateCsvChunks(context, template.id, columns, options);
+  // The readable stream prepares the next chunk while `destination` compresses the last.
   const writeContent = (
     content: AsyncIterable<string | Buffer>,
-  ): Promise<void> =>
-    pipeline(content, destination).catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-        throw error;
-      }
-    });
+  ): Promise<void> => sendStream(Readable.from(content), destination);
 
   if (options.format === 'csv') {
     await writeContent(generateCsvText(chunks));

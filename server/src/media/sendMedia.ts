@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { stringField } from '@inkfield/core/schemas';
 import type { Request, Response } from 'express';
 import type { Attributes } from 'sequelize';
@@ -11,6 +10,7 @@ import { parseInput } from '../middleware/validation';
 import type { MediaRow } from '../models/Media';
 import { MEDIA_VARIANTS } from '../serializers/media';
 import { hashText } from '../utils/tokens';
+import { sendStream } from '../utils/streams';
 
 const querySchema = object({
   variant: stringField.oneOf(MEDIA_VARIANTS).default('file'),
@@ -90,10 +90,5 @@ export async function sendMedia(
     response.end();
     return;
   }
-  await pipeline(content, response).catch((error: NodeJS.ErrnoException) => {
-    // A video player closes its connection at each seek.
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-      throw error;
-    }
-  });
+  await sendStream(content, response);
 }

@@ -46,12 +46,13 @@ export function createPng(options?: ImageOptions): Promise<Buffer> {
   return createImage(options).png().toBuffer();
 }
 
-/** Posts `fields` to `/media` as multipart/form-data, with each buffer as a file. */
-export function postMediaFields(
-  { client }: StartedResponse,
-  fields: Record<string, string | number | Buffer | undefined>,
-): Promise<AxiosResponse<UploadStatus>> {
-  // Encoded here, because React Native's Jest environment replaces `FormData` and `Blob`.
+type MultipartFields = Record<string, string | number | Buffer | undefined>;
+
+/** Each buffer becomes a file. React Native's Jest environment replaces `FormData` and `Blob`. */
+export function encodeMultipart(fields: MultipartFields): {
+  body: Buffer;
+  headers: Record<string, string>;
+} {
   const boundary = randomUUID();
   const parts = Object.entries(fields).flatMap(([name, value]) => {
     const header = `--${boundary}\r\nContent-Disposition: form-data; name="${name}"`;
@@ -60,17 +61,22 @@ export function postMediaFields(
     }
     return value === undefined ? [] : [`${header}\r\n\r\n${value}\r\n`];
   });
-  return client.post<UploadStatus>(
-    '/media',
-    Buffer.concat(
+  return {
+    body: Buffer.concat(
       [...parts, `--${boundary}--\r\n`].map(part =>
         typeof part === 'string' ? Buffer.from(part) : part,
       ),
     ),
-    {
-      headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
-    },
-  );
+    headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
+  };
+}
+
+export function postMediaFields(
+  { client }: StartedResponse,
+  fields: MultipartFields,
+): Promise<AxiosResponse<UploadStatus>> {
+  const { body, headers } = encodeMultipart(fields);
+  return client.post<UploadStatus>('/media', body, { headers });
 }
 
 export interface TestMedia {

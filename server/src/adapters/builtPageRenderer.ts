@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { RenderModule, WebAssets } from '@inkfield/core';
 import expressStaticGzip from 'express-static-gzip';
+import { LRUCache } from 'lru-cache';
 import { StartupError } from '../config';
 import type { PageRenderer } from './pageRenderer';
 
@@ -19,8 +20,22 @@ export function createBuiltPageRenderer(buildDirectory: string): PageRenderer {
   const { renderPage } = loadModule(
     path.join(buildDirectory, 'server', 'render.cjs'),
   ) as RenderModule;
+  const fillPageCache = new LRUCache<string, string>({
+    maxSize: 10_000_000,
+    sizeCalculation: html => html.length,
+  });
   return {
-    renderPage: page => renderPage(page, assets),
+    async renderPage(page) {
+      if (page.name !== 'fill') {
+        return renderPage(page, assets);
+      }
+      // A version is immutable, and the page is the same for every responder.
+      const { shareSlug, form } = page.props;
+      const key = `${shareSlug} ${form.version} ${form.logoUrl}`;
+      const html = fillPageCache.get(key) ?? (await renderPage(page, assets));
+      fillPageCache.set(key, html);
+      return html;
+    },
     assetHandler: expressStaticGzip(path.join(buildDirectory, 'client'), {
       enableBrotli: true,
       orderPreference: ['br'],

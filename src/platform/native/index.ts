@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { uuid } from 'expo';
 import type { AppServices } from '../types';
 import { capture } from './capture';
@@ -7,6 +6,7 @@ import { clearFileCache } from './fileCache';
 import { locks } from './locks';
 import { mediaFiles } from './mediaFiles';
 import { sharing } from './sharing';
+import { createStorage } from './storage';
 import { tokenStorage } from './tokenStorage';
 
 export function createNativeServices({
@@ -17,7 +17,7 @@ export function createNativeServices({
     serverUrl,
     generateUuid: () => uuid.v4(),
     tokenStorage,
-    storage: createAsyncStorage('inkfield'),
+    storage: createStorage(),
     mediaFiles,
     capture,
     connectivity: createConnectivity(serverUrl),

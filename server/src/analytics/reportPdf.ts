@@ -9,7 +9,7 @@ import type { AppContext } from '../context';
 import type { TemplateRow } from '../models/Template';
 import type { UserRow } from '../models/User';
 import { renderPdf } from '../pdf/renderPdf';
-import { createFileName } from '../services/downloads';
+import { createFileName } from '../utils/fileNames';
 import {
   listAnswerRows,
   serializeAnswer,

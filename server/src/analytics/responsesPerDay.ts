@@ -1,6 +1,6 @@
 import { addCalendarDays, type DayCount } from '@inkfield/core';
-import { getDayStart, getZonedCalendarDate } from '../utils/dateRange';
 import { DAY_MS } from '../utils/time';
+import { getDayStart, getZonedCalendarDate } from '../utils/timeZones';
 import { getScopeCondition, type AnalyticsScope } from './scope';
 
 /** Bounds the empty days that a date range adds on each side of its responses. */

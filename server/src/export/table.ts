@@ -4,7 +4,7 @@ import {
   QUESTION_RULES,
   type Question,
 } from '@inkfield/core';
-import { sanitizeNamePart } from '../services/downloads';
+import { sanitizeNamePart } from '../utils/fileNames';
 import type { QuestionColumn } from './columns';
 import type { Cell } from './csv';
 import type { ExportedAnswer, ExportedResponse } from './responseBatches';

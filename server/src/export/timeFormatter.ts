@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { DAY_MS } from '../utils/time';
-import { getOffsetMs } from '../utils/dateRange';
+import { getOffsetMs } from '../utils/timeZones';
 
 /**
  * Returns a function that writes `YYYY-MM-DD HH:mm:ss`, which spreadsheets parse in every locale.

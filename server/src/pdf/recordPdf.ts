@@ -12,9 +12,9 @@ import {
 import type { AppContext } from '../context';
 import type { RecordAccess } from '../policies/responses';
 import { serializeRecord } from '../serializers/response';
-import { createFileName } from '../services/downloads';
 import { getTemplateVersion } from '../services/templateVersions';
-import { getZonedCalendarDate } from '../utils/dateRange';
+import { createFileName } from '../utils/fileNames';
+import { getZonedCalendarDate } from '../utils/timeZones';
 import { renderPdf, type PdfImage } from './renderPdf';
 
 /** An entry of templates/record.typ. */

@@ -5,13 +5,9 @@ import { createFieldError } from '../errors';
 import { withTemporaryDirectory } from '../media/temporaryFiles';
 import { requireUser } from '../middleware/authentication';
 import { receiveFiles } from '../middleware/multipart';
+import { assertHasBranding } from '../policies/branding';
 import { serializeUser } from '../serializers/user';
-import {
-  assertHasBranding,
-  readLogo,
-  removeLogo,
-  replaceLogo,
-} from '../services/logos';
+import { readLogo, removeLogo, replaceLogo } from '../services/logos';
 
 export function addLogoRoutes(router: Router, context: AppContext): void {
   router.put('/account/logo', async (request, response) => {

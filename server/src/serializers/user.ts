@@ -1,6 +1,7 @@
 import { getEffectivePlan, type AuthSession, type User } from '@inkfield/core';
 import type { AppContext } from '../context';
 import type { UserRow } from '../models/User';
+import { hasBranding } from '../policies/branding';
 import type { IssuedToken } from '../services/sessions';
 
 function getLogoUrl(
@@ -15,9 +16,7 @@ export function getBrandingLogoUrl(
   context: AppContext,
   owner: UserRow,
 ): string | null {
-  return getEffectivePlan(owner, context.clock.now()) === 'premium'
-    ? getLogoUrl(context, owner)
-    : null;
+  return hasBranding(context, owner) ? getLogoUrl(context, owner) : null;
 }
 
 export function serializeUser(context: AppContext, user: UserRow): User {

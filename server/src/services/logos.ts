@@ -1,22 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { getEffectivePlan, isUuid, PREMIUM_MESSAGES } from '@inkfield/core';
+import { isUuid } from '@inkfield/core';
 import { ObjectNotFoundError } from '../adapters/mediaStorage';
 import type { AppContext } from '../context';
-import { ApiError, createNotFoundError } from '../errors';
+import { createNotFoundError } from '../errors';
+import { discardObjects } from '../media/chunkStorage';
 import { convertLogo } from '../media/processing';
 import { getLogoKey } from '../media/storageKeys';
 import type { UserRow } from '../models/User';
-
-function hasBranding({ clock }: AppContext, owner: UserRow): boolean {
-  return getEffectivePlan(owner, clock.now()) === 'premium';
-}
-
-export function assertHasBranding(context: AppContext, owner: UserRow): void {
-  if (!hasBranding(context, owner)) {
-    throw new ApiError('premium_required', PREMIUM_MESSAGES.logo);
-  }
-}
+import { hasBranding } from '../policies/branding';
 
 /** Returns the storage key of the PNG that PDFs show; null unless the plan is premium. */
 export function getBrandingLogoKey(
@@ -29,19 +21,14 @@ export function getBrandingLogoKey(
 }
 
 async function setLogoId(
-  { mediaStorage, logger }: AppContext,
+  context: AppContext,
   owner: UserRow,
   logoId: string | null,
 ): Promise<UserRow> {
   const previousLogoId = owner.logoId;
   await owner.update({ logoId });
   if (previousLogoId) {
-    // A file that stays behind is removed by the job for orphaned files.
-    await mediaStorage
-      .deleteObjects([getLogoKey(owner.id, previousLogoId)])
-      .catch((error: unknown) =>
-        logger.warn({ error }, 'Logo deletion failed'),
-      );
+    await discardObjects(context, [getLogoKey(owner.id, previousLogoId)]);
   }
   return owner;
 }

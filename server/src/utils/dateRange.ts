@@ -1,28 +1,7 @@
 import type { DateRangeFilter } from '@inkfield/core';
 import { calendarDateField, createFormatField } from '@inkfield/core/schemas';
-import { LRUCache } from 'lru-cache';
 import { object, type StringSchema } from 'yup';
-import { DAY_MS } from './time';
-
-// Zones are resolved by Intl and never by PostgreSQL, which may lack the legacy
-// names that browsers send, and reads an offset with the opposite sign.
-const offsetFormatters = new LRUCache<string, Intl.DateTimeFormat>({
-  max: 500,
-  memoMethod: timeZone =>
-    new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' }),
-});
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    offsetFormatters.memo(timeZone);
-    return true;
-  } catch (error) {
-    if (error instanceof RangeError) {
-      return false;
-    }
-    throw error;
-  }
-}
+import { getDayEnd, getDayStart, isTimeZone } from './timeZones';
 
 /** Reads an empty query parameter as absent. */
 export function createQueryField(field: StringSchema): StringSchema {
@@ -52,36 +31,6 @@ export const dateRangeQuerySchema = object({
     }),
 );
 
-export function getOffsetMs(timeMs: number, timeZone: string): number {
-  const [, sign, hours = 0, minutes = 0, seconds = 0] =
-    /GMT([+-])(\d\d):(\d\d)(?::(\d\d))?/.exec(
-      offsetFormatters.memo(timeZone).format(timeMs),
-    ) ?? [];
-  const offsetSec =
-    (Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds);
-  return (sign === '-' ? -offsetSec : offsetSec) * 1000;
-}
-
-/** A daylight-saving change can skip or repeat midnight, so the offsets on both sides are tried. */
-function findDayStart(wallClockMs: number, timeZone: string): Date {
-  const candidates = [wallClockMs - DAY_MS, wallClockMs + DAY_MS]
-    .map(sampleMs => wallClockMs - getOffsetMs(sampleMs, timeZone))
-    .filter(timeMs => timeMs + getOffsetMs(timeMs, timeZone) >= wallClockMs);
-  return new Date(Math.min(...candidates));
-}
-
-/** Returns the first instant of `calendarDate` in `timeZone`. */
-export function getDayStart(calendarDate: string, timeZone: string): Date {
-  return findDayStart(Date.parse(calendarDate), timeZone);
-}
-
-export function getZonedCalendarDate(time: Date, timeZone: string): string {
-  const timeMs = time.getTime();
-  return new Date(timeMs + getOffsetMs(timeMs, timeZone))
-    .toISOString()
-    .slice(0, 10);
-}
-
 /** The half-open interval `startTime <= time < endTime`. */
 export interface TimeRange {
   startTime: Date;
@@ -96,6 +45,6 @@ export function getTimeRange({
 }: DateRangeFilter): TimeRange {
   return {
     startTime: getDayStart(startDate, timeZone),
-    endTime: findDayStart(Date.parse(endDate) + DAY_MS, timeZone),
+    endTime: getDayEnd(endDate, timeZone),
   };
 }

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { publishTemplate } from '../test/apiClient';
 import { buildQuestion, buildTemplateInput } from '../test/factories';
-import { expect, test } from './support/fixtures';
+import { expect, signIn, test } from './support/fixtures';
 import { getVisibleText } from './support/locators';
 import { SCREEN_TOURS } from './support/screenTours';
 

@@ -13,13 +13,10 @@ import {
 } from './support/capture';
 import { submitForm } from './support/fill';
 import { expect, signIn, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 function buildJpegFile(buffer) {
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer };
-}
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function submitImages(page, owner, template) {
@@ -58,8 +55,8 @@ test('acceptance check 6: Empty signature', async ({ page, owner }) => {
     owner,
     'signature',
   );
-  await clickButton(page, 'Add signature');
-  await clickButton(page, 'Accept');
+  await getButton(page, 'Add signature').click();
+  await getButton(page, 'Accept').click();
   await expect(page.getByRole('alert')).toHaveText(
     'Sign on the line before you accept.',
   );
@@ -78,10 +75,10 @@ test('acceptance check 6: Empty signature', async ({ page, owner }) => {
 
 test('a signature survives a resize and Escape', async ({ page, owner }) => {
   const { template } = await openMediaQuestion(page, owner, 'signature');
-  await clickButton(page, 'Add signature');
+  await getButton(page, 'Add signature').click();
   await drawStroke(page);
   await page.keyboard.press('Escape');
-  await clickButton(page, 'Keep it');
+  await getButton(page, 'Keep it').click();
   await page.setViewportSize({ width: 844, height: 390 });
   const pad = page.getByRole('img', { name: 'Signature area' });
   await expect
@@ -134,7 +131,7 @@ test("the browser's Back asks before it discards a drawing", async ({
   await drawStroke(page);
 
   await page.evaluate(() => history.back());
-  await clickButton(page, 'Keep it');
+  await getButton(page, 'Keep it').click();
   await saveDrawing(page);
   const [image] = await submitImages(page, owner, template);
   expect(image.getColorName(0.5, 0.5)).toBe('red');
@@ -148,8 +145,8 @@ test('photos from the camera and the library are each drawn on and captioned, up
     maxPhotoCount: 3,
   });
   await page.context().grantPermissions(['camera']);
-  await clickButton(page, 'Take photo');
-  await clickButton(page, 'Capture');
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Capture').click();
   await page.getByRole('radio', { name: 'Blue' }).check();
   await drawStroke(page);
   await saveDrawing(page);
@@ -163,7 +160,7 @@ test('photos from the camera and the library are each drawn on and captioned, up
     'There was room for only 2 of the 3 photos you picked.',
   );
   await page.getByLabel('Caption for photo 3').fill('Rear');
-  await clickButton(page, 'Draw on photo 3');
+  await getButton(page, 'Draw on photo 3').click();
   await page.getByRole('radio', { name: 'Yellow' }).check();
   await drawStroke(page);
   await saveDrawing(page);
@@ -258,7 +255,7 @@ test('full storage is reported at the question, and Retry stores the same photo'
   );
 
   await session.send('Storage.overrideQuotaForOrigin', { origin: server.url });
-  await clickButton(question, 'Retry');
+  await getButton(question, 'Retry').click();
   await expect(page.getByRole('img', { name: 'Drawing area' })).toBeVisible();
 });
 
@@ -271,12 +268,12 @@ test.describe('without a service worker', () => {
   }) => {
     const { question } = await openMediaQuestion(page, owner, 'signature');
     await page.context().setOffline(true);
-    await clickButton(page, 'Add signature');
+    await getButton(page, 'Add signature').click();
     await expect(question.getByRole('alert')).toContainText('did not load');
     await expect(page.getByRole('button', { name: 'Submit' })).toBeEnabled();
 
     await page.context().setOffline(false);
-    await clickButton(question, 'Retry');
+    await getButton(question, 'Retry').click();
     await expect(
       page.getByRole('img', { name: 'Signature area' }),
     ).toBeVisible();

@@ -11,7 +11,7 @@ import { saveForm } from './support/builder';
 import { expect, signIn, test } from './support/fixtures';
 import { getButton, getTextbox } from './support/locators';
 
-function publishForm(owner) {
+function publishTextForm(owner) {
   return publishTemplate(owner, buildTemplateInput(buildTextQuestions(1)));
 }
 
@@ -28,7 +28,7 @@ test('acceptance check 10: Shared template editing on free plan', async ({
   guestPage,
   owner,
 }) => {
-  const template = await publishForm(owner);
+  const template = await publishTextForm(owner);
   await signIn(page, owner, `/app/forms/${template.id}`);
   await getButton(page, 'Edit Premium').click();
   await completeUpgrade(page, 'sharedEditing');
@@ -49,7 +49,7 @@ test('an uploaded logo shows on the fill and record pages until a downgrade', as
   owner,
   server,
 }) => {
-  const template = await publishForm(owner);
+  const template = await publishTextForm(owner);
   const responseId = await submitAnswers(server, template, [
     { questionId: template.questions[0].id, textValue: 'Fine' },
   ]);
@@ -174,7 +174,7 @@ test('a deleted form is restored with its link, and deleting the account ends it
   page,
   owner,
 }) => {
-  const template = await publishForm(owner);
+  const template = await publishTextForm(owner);
   const getLinkStatus = async () =>
     (await owner.client.get(template.shareUrl)).status;
   await owner.client.delete(`/templates/${template.id}`);

@@ -133,6 +133,7 @@ test('the mail switch verifies the address first, then stays on', async ({
     server.getMailedCode(owner.user.email),
   );
   await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(mailSwitch).toBeChecked();
 
   await page.reload();

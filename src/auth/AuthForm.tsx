@@ -18,6 +18,7 @@ interface AuthFormProps<Values> {
   submitLabel: string;
   /** The user is signed in if the result has a session. */
   onSubmit: (values: Values) => Promise<AuthResult>;
+  onSignedIn?: () => void;
   children: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export default function AuthForm<Values extends FormikValues>({
   schema,
   submitLabel,
   onSubmit,
+  onSignedIn,
   children,
 }: AuthFormProps<Values>) {
   const dispatch = useAppDispatch();
@@ -36,7 +38,7 @@ export default function AuthForm<Values extends FormikValues>({
     const result = await onSubmit(values);
     setError(result.error);
     if (result.data) {
-      await dispatch(startSession(result.data)).catch(() =>
+      await dispatch(startSession(result.data)).then(onSignedIn, () =>
         setError({
           message:
             'Your sign-in could not be saved on this device. Free some storage.',

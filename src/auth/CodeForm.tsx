@@ -7,14 +7,18 @@ import ErrorBanner from '../components/ErrorBanner';
 import FormikTextField from '../components/FormikTextField';
 import AuthForm from './AuthForm';
 
+interface CodeFormProps {
+  email: string;
+  submitLabel: string;
+  onVerified?: () => void;
+}
+
 /** Takes the code that was mailed to `email`, and signs in with it. */
 export default function CodeForm({
   email,
   submitLabel,
-}: {
-  email: string;
-  submitLabel: string;
-}) {
+  onVerified,
+}: CodeFormProps) {
   const [verifyCode] = useVerifyCodeMutation();
   const [requestCode, resendResult] = useRequestCodeMutation();
   const resendCode = (): void => void requestCode({ email });
@@ -29,6 +33,7 @@ export default function CodeForm({
         schema={codeSignInSchema}
         submitLabel={submitLabel}
         onSubmit={verifyCode}
+        onSignedIn={onVerified}
       >
         <FormikTextField
           name="code"

@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useRequestCodeMutation } from '../api/auth';
 import Dialog from '../components/Dialog';
 import ErrorBanner from '../components/ErrorBanner';
-import { useSession } from '../store/hooks';
 import CodeForm from './CodeForm';
 
 interface CodeDialog {
@@ -13,24 +12,28 @@ interface CodeDialog {
 }
 
 /** Lets the signed-in user prove that `email` is theirs. */
-export function useCodeDialog(email: string): CodeDialog {
-  const token = useSession()?.token;
+export function useCodeDialog(
+  email: string,
+  onVerified?: () => unknown,
+): CodeDialog {
   const [requestCode, request] = useRequestCodeMutation();
-  // A correct code replaces the session's token, which closes the dialog.
-  const [requestingToken, setRequestingToken] = useState<string>();
-  const sendCode = (): void => {
-    setRequestingToken(token);
-    void requestCode({ email });
+  const sendCode = (): void => void requestCode({ email });
+  const finishVerification = (): void => {
+    request.reset();
+    onVerified?.();
   };
   return {
     buttonProps: { isLoading: request.isLoading, onPress: sendCode },
-    element:
-      request.isSuccess && requestingToken === token ? (
-        <Dialog title="Enter your code" onClose={request.reset}>
-          <CodeForm email={email} submitLabel="Verify" />
-        </Dialog>
-      ) : (
-        <ErrorBanner error={request.error} onRetry={sendCode} />
-      ),
+    element: request.isSuccess ? (
+      <Dialog title="Enter your code" onClose={request.reset}>
+        <CodeForm
+          email={email}
+          submitLabel="Verify"
+          onVerified={finishVerification}
+        />
+      </Dialog>
+    ) : (
+      <ErrorBanner error={request.error} onRetry={sendCode} />
+    ),
   };
 }

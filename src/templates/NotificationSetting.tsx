@@ -1,5 +1,4 @@
 import type { Template } from '@inkfield/core';
-import { useEffect, useEffectEvent } from 'react';
 import { useGetAccountQuery } from '../api/account';
 import { useSetResponseNotificationsMutation } from '../api/templates';
 import { useCodeDialog } from '../auth/useCodeDialog';
@@ -16,21 +15,9 @@ export default function NotificationSetting({
 }) {
   const [setNotifications, { error }] = useSetResponseNotificationsMutation();
   const { data: user } = useGetAccountQuery();
-  const codeDialog = useCodeDialog(user?.email ?? '');
-  const needsVerification = error?.code === 'email_unverified';
   const toggleNotifications = (): void =>
     void setNotifications({ id, notifyOnResponse: !notifyOnResponse });
-  const retryAfterVerification = useEffectEvent(() => {
-    if (needsVerification) {
-      toggleNotifications();
-    }
-  });
-  useEffect(() => {
-    if (user?.isEmailVerified) {
-      retryAfterVerification();
-    }
-  }, [user?.isEmailVerified]);
-
+  const codeDialog = useCodeDialog(user?.email ?? '', toggleNotifications);
   return (
     <Card>
       <SwitchRow
@@ -39,7 +26,7 @@ export default function NotificationSetting({
         value={notifyOnResponse}
         onChange={toggleNotifications}
       />
-      {needsVerification ? (
+      {error?.code === 'email_unverified' ? (
         <Banner icon="mail" message={error.message ?? ''}>
           <Button variant="text" label="Verify" {...codeDialog.buttonProps} />
         </Banner>

@@ -2,9 +2,11 @@ import {
   describeDailyChart,
   describePercentBase,
   formatDateRange,
+  getAnswerText,
   listAnalyticsSections,
   listChartBars,
   listStatistics,
+  QUESTION_RULES,
 } from '@inkfield/core';
 
 const LOCALE = { locale: 'en-US' };
@@ -82,4 +84,16 @@ test.each([
   [undefined, '2027-03-14', 'Until Mar 14, 2027'],
 ])('the range from %s to %s reads "%s"', (startDate, endDate, expectedText) => {
   expect(formatDateRange({ startDate, endDate }, LOCALE)).toBe(expectedText);
+});
+
+test('a listed answer is formatted by the rules of its type, and "Other" shows only its text', () => {
+  jest
+    .spyOn(QUESTION_RULES.shortText, 'formatValue')
+    .mockReturnValueOnce(['8:15 AM']);
+  expect(getAnswerText({ type: 'shortText' }, { textValue: '08:15' })).toBe(
+    '8:15 AM',
+  );
+  expect(getAnswerText({ type: 'multiChoice' }, { textValue: 'Rust' })).toBe(
+    'Rust',
+  );
 });

@@ -202,15 +202,16 @@ export function getAnswerListing(
     : createListing('otherTexts', `“${OTHER_LABEL}” answer`, otherCount);
 }
 
+/** Of a choice question, only the text of "Other" is listed. */
 export function getAnswerText(
   { type }: QuestionAnalytics,
   answer: AnalyticsAnswer,
   displayLocale?: DisplayLocale,
 ): string {
-  return (
-    answer.textValue ??
-    QUESTION_RULES[type].formatValue(answer, {}, displayLocale).join('\n')
-  );
+  const rules = QUESTION_RULES[type];
+  return rules.summaryKind === 'choices'
+    ? (answer.textValue ?? '')
+    : rules.formatValue(answer, {}, displayLocale).join('\n');
 }
 
 export function describeAnswerSource(

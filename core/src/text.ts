@@ -39,7 +39,9 @@ const RTL_LETTER_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
 /** Returns the direction of the first letter of `text`, like `dir="auto"`. */
 export function getTextDirection(text: string): 'ltr' | 'rtl' {
-  return RTL_LETTER_PATTERN.test(FIRST_LETTER_PATTERN.exec(text)?.[0] ?? '')
+  // The first test spares most pages the compilation of `\p{L}`.
+  return RTL_LETTER_PATTERN.test(text) &&
+    RTL_LETTER_PATTERN.test(FIRST_LETTER_PATTERN.exec(text)?.[0] ?? '')
     ? 'rtl'
     : 'ltr';
 }

@@ -18,7 +18,7 @@ export default function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const groupName = useId();
+  const groupId = useId();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -27,7 +27,7 @@ export default function SegmentedControl<Value extends string>({
           <SelectionControl
             key={option.value}
             role="radio"
-            groupName={groupName}
+            groupName={groupId}
             label={option.label}
             isChecked={isChecked}
             onToggle={() => onChange(option.value)}

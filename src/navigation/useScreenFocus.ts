@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useId, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId, useRef } from 'react';
 import { Platform } from 'react-native';
 
 function focusHeading(screen: HTMLElement): void {
@@ -18,28 +18,27 @@ function focusHeading(screen: HTMLElement): void {
 export function useScreenFocus(): string {
   const screenId = useId();
   const lastTargetRef = useRef<EventTarget>(null);
-  useFocusEffect(
-    useCallback(() => {
-      const screen = Platform.OS === 'web' && document.getElementById(screenId);
-      if (!screen) {
-        return;
-      }
-      const lastTarget = lastTargetRef.current;
-      const recordTarget = ({ target }: FocusEvent): void => {
-        lastTargetRef.current = target;
-      };
-      screen.inert = false;
-      if (lastTarget instanceof HTMLElement && lastTarget.isConnected) {
-        lastTarget.focus({ preventScroll: true });
-      } else if (!screen.contains(document.activeElement)) {
-        focusHeading(screen);
-      }
-      screen.addEventListener('focusin', recordTarget);
-      return () => {
-        screen.removeEventListener('focusin', recordTarget);
-        screen.inert = true;
-      };
-    }, [screenId]),
-  );
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    const screen = Platform.OS === 'web' && document.getElementById(screenId);
+    if (!screen || !isFocused) {
+      return;
+    }
+    const lastTarget = lastTargetRef.current;
+    const recordTarget = ({ target }: FocusEvent): void => {
+      lastTargetRef.current = target;
+    };
+    screen.inert = false;
+    if (lastTarget instanceof HTMLElement && lastTarget.isConnected) {
+      lastTarget.focus({ preventScroll: true });
+    } else if (!screen.contains(document.activeElement)) {
+      focusHeading(screen);
+    }
+    screen.addEventListener('focusin', recordTarget);
+    return () => {
+      screen.removeEventListener('focusin', recordTarget);
+      screen.inert = true;
+    };
+  }, [isFocused, screenId]);
   return screenId;
 }

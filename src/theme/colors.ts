@@ -17,7 +17,7 @@ export const LIGHT_PALETTE = {
   success: '#466635',
   successContainer: '#E1ECD8',
   // Tinted, since a grey layer gives a hovered card the colour of `background`.
-  stateLayer: '#88C0D03D',
+  stateLayer: '#1E88A81F',
   scrim: '#0D11178F',
 };
 

@@ -21,8 +21,12 @@ function useDevicePalette(): Palette {
   return use(ForcedPaletteContext) ?? (isDark ? DARK_PALETTE : LIGHT_PALETTE);
 }
 
+function getCssPalette(): Palette {
+  return CSS_PALETTE;
+}
+
 export const usePalette: () => Palette =
-  Platform.OS === 'web' ? () => CSS_PALETTE : useDevicePalette;
+  Platform.OS === 'web' ? getCssPalette : useDevicePalette;
 
 type NamedStyles = Parameters<typeof StyleSheet.create>[0];
 

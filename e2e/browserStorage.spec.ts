@@ -81,3 +81,27 @@ test('a page that is not a secure context says so', async ({
   await page.goto(template.shareUrl);
   await expect(page.getByText(/needs a secure connection/)).toBeVisible();
 });
+
+test('a photo is kept and sent where IndexedDB refuses a Blob, as in a private Safari tab', async ({
+  page,
+  template,
+  listStoredAnswers,
+}) => {
+  await page.addInitScript(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (value.file instanceof Blob) {
+        throw new DOMException(
+          'Error preparing Blob/File data',
+          'UnknownError',
+        );
+      }
+      return put.call(this, value, key);
+    };
+  });
+  await openFillPage(page, template);
+  await attachPhoto(getMediaQuestion(page, 'Damage'));
+  await reloadWhenSaved(page);
+  await submitForm(page);
+  expect(await listStoredAnswers()).toEqual([['photo']]);
+});

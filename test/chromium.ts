@@ -2,8 +2,10 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
+const environment: NodeJS.Dict<string> = process.env;
+
 function findChromium(): string {
-  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories = environment.PATH?.split(path.delimiter) ?? [];
   const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
     .flatMap(name => directories.map(directory => path.join(directory, name)))
     .find(candidate => existsSync(candidate));
@@ -16,7 +18,7 @@ function findChromium(): string {
 }
 
 export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
-  executablePath: process.env.CHROMIUM_PATH || findChromium(),
+  executablePath: environment.CHROMIUM_PATH || findChromium(),
   args: [
     '--use-fake-device-for-media-stream',
     '--disable-quic',

@@ -1,17 +1,17 @@
-import { Readable } from 'node:stream';
 import type { ResponseFilter } from '@inkfield/core';
 import type { AppContext } from '../context';
 import {
   queryResponsePage,
   type SummaryColumns,
 } from '../services/responseQueries';
+import { mapConcurrently } from '../utils/streams';
 
 const PAGE_SIZE = 1000;
 /** Bounds the memory of a batch, whether a response has 5,000 answers or very long ones. */
 const MAX_BATCH_BYTES = 250_000;
 const ESTIMATED_ANSWER_BYTES = 60;
 /** PostgreSQL reads the next batches while this process formats one. */
-const CONCURRENT_BATCH_COUNT = 2;
+const CONCURRENT_BATCH_COUNT = 3;
 
 /** A tuple, because building and parsing JSON keys would dominate an export's time. */
 export type ExportedAnswer = [
@@ -88,9 +88,9 @@ export function readResponseBatches(
   filter: ResponseFilter,
   questionCount: number,
 ): AsyncIterable<ExportedResponse[]> {
-  return Readable.from(
+  return mapConcurrently(
     generateBatches(context, templateId, filter, questionCount),
-  ).map((batch: PagedResponse[]) => loadAnswers(context, batch), {
-    concurrency: CONCURRENT_BATCH_COUNT,
-  });
+    CONCURRENT_BATCH_COUNT,
+    batch => loadAnswers(context, batch),
+  );
 }

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { LIMITS, type Size } from '@inkfield/core';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
 import type { ProcessedMedia } from '../workers/media/types';
 import { stripJpegMetadata } from './jpegSegments';
 import type { TemporaryFile } from './temporaryFiles';
@@ -33,9 +33,17 @@ export function readImageMetadata(content: Buffer): Promise<Metadata> {
 }
 
 /** Reduces `image` to `longSidePx`, on white where it is transparent. */
-export function scaleImage(image: Sharp, longSidePx: number): Sharp {
+export function scaleImage(
+  image: Sharp,
+  longSidePx: number,
+  kernel?: ResizeOptions['kernel'],
+): Sharp {
   return image
-    .resize(longSidePx, longSidePx, { fit: 'inside', withoutEnlargement: true })
+    .resize(longSidePx, longSidePx, {
+      fit: 'inside',
+      withoutEnlargement: true,
+      kernel,
+    })
     .flatten({ background: 'white' });
 }
 
@@ -55,7 +63,9 @@ export async function writeThumbnail(
 ): Promise<TemporaryFile> {
   return writeOutput(
     `${inputPath}.thumbnail`,
-    await scaleImage(image, longSidePx).jpeg({ quality: 78 }).toBuffer(),
+    await scaleImage(image, longSidePx, 'linear')
+      .jpeg({ quality: 78, optimiseCoding: false })
+      .toBuffer(),
   );
 }
 

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { MEGABYTE, type Size } from '@inkfield/core';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import { createDecoder, readImageMetadata } from '../media/imageFiles';
+import { mapConcurrently } from '../utils/streams';
 
 const TEMPLATE_DIRECTORY = path.join(__dirname, 'templates');
 
@@ -42,6 +43,8 @@ const MAX_FULL_SIZE_IMAGE_COUNT = 80;
 /** Reducing a photo takes longer than typesetting a page, so a document within these totals keeps its originals. */
 const MAX_UNCHANGED_IMAGE_COUNT = 8;
 const MAX_UNCHANGED_IMAGE_BYTES = 5 * MEGABYTE;
+/** The size of the thread pool that sharp runs on. */
+const IMAGE_CONCURRENCY = 4;
 
 const compiler = NodeCompiler.create({
   workspace: TEMPLATE_DIRECTORY,
@@ -104,8 +107,15 @@ export async function compilePdf({
   try {
     const aspectRatios: Record<string, number> = {};
     const images = Object.entries(imagePaths);
-    for (const [name, imagePath] of images) {
-      const { data, info } = await readPrintImage(imagePath, images.length);
+    const printImages = mapConcurrently(
+      images,
+      IMAGE_CONCURRENCY,
+      async ([name, imagePath]) => ({
+        name,
+        ...(await readPrintImage(imagePath, images.length)),
+      }),
+    );
+    for await (const { name, data, info } of printImages) {
       compiler.mapShadow(path.join(TEMPLATE_DIRECTORY, 'images', name), data);
       aspectRatios[name] = info.width / info.height;
     }

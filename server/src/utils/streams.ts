@@ -1,4 +1,4 @@
-import type { Readable, Writable } from 'node:stream';
+import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 /** A client that leaves early is no error: a video player closes its connection at each seek. */
@@ -11,4 +11,13 @@ export async function sendStream(
       throw error;
     }
   });
+}
+
+/** Yields the results in the order of `items`, with up to `concurrency` calls of `mapItem` in progress. */
+export function mapConcurrently<Item, Result>(
+  items: Iterable<Item> | AsyncIterable<Item>,
+  concurrency: number,
+  mapItem: (item: Item) => Promise<Result>,
+): AsyncIterable<Result> {
+  return Readable.from(items).map(mapItem, { concurrency });
 }

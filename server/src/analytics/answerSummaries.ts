@@ -60,12 +60,7 @@ function summarizeStatistics({
   min,
   max,
 }: AnswerAggregate): AnswerSummary {
-  return {
-    answerCount,
-    mean: mean ? Number(mean) : undefined,
-    min,
-    max,
-  };
+  return { answerCount, mean, min, max };
 }
 
 function listRatings({ ratingMax = DEFAULT_RATING_MAX }: Question): string[] {

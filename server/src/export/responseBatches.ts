@@ -1,4 +1,4 @@
-import type { ResponseFilter } from '@inkfield/core';
+import type { Answer, ResponseFilter } from '@inkfield/core';
 import type { AppContext } from '../context';
 import {
   queryResponsePage,
@@ -13,15 +13,31 @@ const ESTIMATED_ANSWER_BYTES = 60;
 /** PostgreSQL reads the next batches while this process formats one. */
 const CONCURRENT_BATCH_COUNT = 3;
 
-/** A tuple, because building and parsing JSON keys would dominate an export's time. */
-export type ExportedAnswer = [
-  questionId: string,
-  textValue: string | null,
-  choiceValues: string[] | null,
-  numberValue: number | null,
-  dateValue: string | null,
-  file: [fileKey: string, bytes: number] | null,
-];
+export interface ExportedAnswer extends Omit<Answer, 'mediaId'> {
+  file?: [fileKey: string, bytes: number];
+}
+
+/** A batch's answers to one question, as parallel arrays. JSON for each answer would dominate an export's time. */
+interface AnswerArrays {
+  questionId: string;
+  responseIndexes: number[];
+  orders: number[];
+  textValues: (string | null)[];
+  choiceLists: (string[] | null)[];
+  numberValues: (number | null)[];
+  dateValues: (string | null)[];
+  files: (ExportedAnswer['file'] | null)[];
+}
+
+const ANSWERS_SQL = `
+  SELECT "questionId", json_agg(index - 1) AS "responseIndexes", json_agg("order") AS orders,
+         json_agg("textValue") AS "textValues", json_agg("choiceValues") AS "choiceLists",
+         json_agg("numberValue") AS "numberValues", json_agg("dateValue") AS "dateValues",
+         json_agg(CASE WHEN "mediaId" IS NOT NULL THEN
+           (SELECT json_build_array("fileKey", bytes) FROM media WHERE id = "mediaId") END) AS files
+  FROM unnest($ids::uuid[]) WITH ORDINALITY r(id, index),
+       LATERAL (SELECT * FROM answers WHERE "responseId" = r.id ORDER BY "order") a
+  GROUP BY 1`;
 
 type PagedResponse = SummaryColumns & {
   clientSubmittedAt: Date | null;
@@ -37,18 +53,25 @@ async function loadAnswers(
   { database }: AppContext,
   responses: PagedResponse[],
 ): Promise<ExportedResponse[]> {
-  const rows = await database.queryRows<{ answers: ExportedAnswer[] }>(
-    `SELECT to_json(ARRAY(
-       SELECT json_build_array("questionId", "textValue", "choiceValues", "numberValue", "dateValue",
-                CASE WHEN "mediaId" IS NOT NULL THEN (SELECT json_build_array("fileKey", bytes) FROM media WHERE id = "mediaId") END)
-       FROM answers WHERE "responseId" = r.id ORDER BY "order"
-     )) AS answers
-     FROM unnest($ids::uuid[]) WITH ORDINALITY r(id, index) ORDER BY index`,
-    { ids: responses.map(response => response.id) },
-  );
+  const rows = await database.queryRows<AnswerArrays>(ANSWERS_SQL, {
+    ids: responses.map(response => response.id),
+  });
+  const answerLists: ExportedAnswer[][] = [];
+  for (const row of rows) {
+    row.responseIndexes.forEach((responseIndex, index) => {
+      (answerLists[responseIndex] ??= [])[row.orders[index] ?? 0] = {
+        questionId: row.questionId,
+        textValue: row.textValues[index] ?? undefined,
+        choiceValues: row.choiceLists[index] ?? undefined,
+        numberValue: row.numberValues[index] ?? undefined,
+        dateValue: row.dateValues[index] ?? undefined,
+        file: row.files[index] ?? undefined,
+      };
+    });
+  }
   return responses.map((response, index) => ({
     response,
-    answers: rows[index]?.answers ?? [],
+    answers: answerLists[index] ?? [],
   }));
 }
 

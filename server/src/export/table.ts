@@ -33,23 +33,16 @@ interface Table {
 }
 
 /** Numbers and dates stay unformatted, so that a spreadsheet can calculate with them. */
-function formatAnswer(
-  question: Question,
-  [, textValue, choiceValues, numberValue, dateValue]: ExportedAnswer,
-): Cell {
+function formatAnswer(question: Question, answer: ExportedAnswer): Cell {
   return (
-    numberValue ??
-    dateValue ??
-    QUESTION_RULES[question.type]
-      .formatValue(
-        {
-          textValue: textValue ?? undefined,
-          choiceValues: choiceValues ?? undefined,
-        },
-        question,
-      )
-      .join('; ')
+    answer.numberValue ??
+    answer.dateValue ??
+    QUESTION_RULES[question.type].formatValue(answer, question).join('; ')
   );
+}
+
+function appendLine(cells: Cell[], cellIndex: number, line: string): void {
+  cells[cellIndex] = cells[cellIndex] ? `${cells[cellIndex]}\n${line}` : line;
 }
 
 /** Lays out responses as rows. A question's files take a line each in its cell, and a caption starts with its file's number. */
@@ -89,14 +82,8 @@ export function createTable(
     cells.length = headers.length;
     const files: MediaFile[] = [];
     let fileNumber = 0;
-    const appendLine = (cellIndex: number, line: string): void => {
-      cells[cellIndex] = cells[cellIndex]
-        ? `${cells[cellIndex]}\n${line}`
-        : line;
-    };
-
     for (const answer of answers) {
-      const [questionId, textValue, , , , file] = answer;
+      const { questionId, textValue, file } = answer;
       const layout = layoutsByQuestionId.get(questionId);
       if (!layout) {
         throw new Error(
@@ -112,9 +99,9 @@ export function createTable(
       fileNumber = cells[cellIndex] ? fileNumber + 1 : 1;
       const archivePath = `media/${response.id}/${fileStem} - ${fileNumber}${path.extname(fileKey)}`;
       files.push({ archivePath, fileKey, bytes });
-      appendLine(cellIndex, archivePath);
+      appendLine(cells, cellIndex, archivePath);
       if (hasCaptions && textValue) {
-        appendLine(cellIndex + 1, `${fileNumber}: ${textValue}`);
+        appendLine(cells, cellIndex + 1, `${fileNumber}: ${textValue}`);
       }
     }
     return { cells, files };

@@ -2,6 +2,10 @@ import { LRUCache } from 'lru-cache';
 import { DAY_MS } from '../utils/time';
 import { getOffsetMs } from '../utils/timeZones';
 
+function padNumber(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
 /**
  * Returns a function that writes `YYYY-MM-DD HH:mm:ss`, which spreadsheets parse in every locale.
  * `Intl` is slow, so it is called for each time only on a day when the zone's offset changes.
@@ -19,9 +23,8 @@ export function createTimeFormatter(timeZone: string): (time: Date) => string {
       startOffsetMs === dayStartOffsets.memo(dayIndex + 1)
         ? startOffsetMs
         : getOffsetMs(timeMs, timeZone);
-    return new Date(timeMs + offsetMs)
-      .toISOString()
-      .slice(0, -5)
-      .replace('T', ' ');
+    const local = new Date(timeMs + offsetMs);
+    const dateText = `${local.getUTCFullYear()}-${padNumber(local.getUTCMonth() + 1)}-${padNumber(local.getUTCDate())}`;
+    return `${dateText} ${padNumber(local.getUTCHours())}:${padNumber(local.getUTCMinutes())}:${padNumber(local.getUTCSeconds())}`;
   };
 }

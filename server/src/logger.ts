@@ -1,4 +1,9 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import {
+  destination as createDestination,
+  pino,
+  type DestinationStream,
+  type Logger,
+} from 'pino';
 
 interface LoggedError {
   name: string;
@@ -38,4 +43,13 @@ export function createLogger(
     },
     destination,
   );
+}
+
+/** Writes to standard output in batches. A killed process loses its last 100 ms of lines. */
+export function createBufferedDestination(): DestinationStream {
+  return createDestination({
+    sync: false,
+    minLength: 4096,
+    periodicFlush: 100,
+  });
 }

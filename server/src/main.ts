@@ -16,7 +16,7 @@ import {
 import { systemClock } from './context';
 import { createDatabase } from './database';
 import { startListening, stopListening } from './httpServer';
-import { createLogger } from './logger';
+import { createBufferedDestination, createLogger } from './logger';
 import { runMain, waitForShutdownSignal } from './processLifecycle';
 
 runMain(async () => {
@@ -24,7 +24,7 @@ runMain(async () => {
     productionSettingsSchema.concat(mediaStorageSettingsSchema),
     process.env,
   );
-  const logger = createLogger(settings.LOG_LEVEL);
+  const logger = createLogger(settings.LOG_LEVEL, createBufferedDestination());
   const app = await createApp({
     config: parseServerConfig(process.env),
     logger,

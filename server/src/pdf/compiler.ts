@@ -43,6 +43,7 @@ const MAX_FULL_SIZE_IMAGE_COUNT = 80;
 /** Reducing a photo takes longer than typesetting a page, so a document within these totals keeps its originals. */
 const MAX_UNCHANGED_IMAGE_COUNT = 8;
 const MAX_UNCHANGED_IMAGE_BYTES = 5 * MEGABYTE;
+const MAX_CACHED_IMAGE_COUNT = 4;
 /** The size of the thread pool that sharp runs on. */
 const IMAGE_CONCURRENCY = 4;
 
@@ -104,9 +105,9 @@ export async function compilePdf({
   document,
   imagePaths,
 }: CompileInput): Promise<Buffer> {
+  const images = Object.entries(imagePaths);
   try {
     const aspectRatios: Record<string, number> = {};
-    const images = Object.entries(imagePaths);
     const printImages = mapConcurrently(
       images,
       IMAGE_CONCURRENCY,
@@ -135,6 +136,7 @@ export async function compilePdf({
     return compiler.pdf(result);
   } finally {
     compiler.resetShadow();
-    compiler.evictCache(0);
+    // The cache saves parsing the template and fonts again, but also holds the decoded images.
+    compiler.evictCache(images.length <= MAX_CACHED_IMAGE_COUNT ? 1 : 0);
   }
 }

@@ -101,6 +101,7 @@ test('the page is readable but inert before its script, and hydrates markup-like
   await waitUntilUsable(page);
   await page.getByRole('textbox', { name: label }).fill('Depot');
   await submitForm(page);
+  await expect(page.getByRole('heading', { level: 2 })).toBeFocused();
   expect(errors).toEqual([]);
 });
 

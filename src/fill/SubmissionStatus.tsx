@@ -1,3 +1,4 @@
+import { useEffect, useRef, type ComponentRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
 import Card from '../components/Card';
@@ -6,7 +7,9 @@ import ResponseActions from '../queue/ResponseActions';
 import UploadProgress from '../queue/UploadProgress';
 import { useResponseStatus } from '../queue/useResponseStatus';
 import type { LocalResponse } from '../queue/localResponse';
+import { SPACING } from '../theme';
 import { openEditor, openNewDraft } from './editorLifecycle';
+import { focusQuestion } from './focusQuestion';
 import FormTitle, { type FormTitleProps } from './FormTitle';
 import { useEditor, useFillDispatch, useFillSelector } from './hooks';
 import OtherResponses from './OtherResponses';
@@ -51,17 +54,25 @@ export default function SubmissionStatus(props: FormTitleProps) {
   const response = useFillSelector(state =>
     selectEditorResponse(state, editor),
   );
+  const containerRef = useRef<ComponentRef<typeof View>>(null);
+  // The Submit button had the focus, and is gone.
+  useEffect(() => {
+    if (containerRef.current) {
+      focusQuestion({ container: containerRef.current, input: null });
+    }
+  }, []);
   return (
-    <>
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <FormTitle {...props} />
       <SaveFailureBanner />
       {response && <StatusCard response={response} />}
       <OtherResponses />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: SPACING.md },
   card: { padding: 0 },
   progress: { alignSelf: 'stretch' },
   actions: { justifyContent: 'center' },

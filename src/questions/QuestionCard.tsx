@@ -1,3 +1,4 @@
+import { getTextDirection } from '@inkfield/core';
 import { useId } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/AppText';
@@ -40,7 +41,12 @@ export default function QuestionCard({
   return (
     <Card style={[styles.card, !!error && styles.invalidCard]}>
       <View style={styles.heading}>
-        <View style={styles.labelRow}>
+        <View
+          style={[
+            styles.labelRow,
+            getTextDirection(question.label) === 'rtl' && styles.reversedRow,
+          ]}
+        >
           <AppText variant="strong" style={styles.label}>
             {question.label}
           </AppText>
@@ -74,5 +80,6 @@ const useStyles = defineStyles(palette => ({
   invalidCard: { borderColor: palette.error },
   heading: { gap: SPACING.xs },
   labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  reversedRow: { flexDirection: 'row-reverse' },
   label: { flex: 1 },
 }));

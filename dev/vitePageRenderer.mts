@@ -22,7 +22,6 @@ function getEntryAssets(entryPath: string): EntryAssets {
       '/@id/@vitejs/plugin-react/preamble',
       `/${entryPath}`,
     ],
-    preloadUrls: [],
   };
 }
 

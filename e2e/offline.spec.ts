@@ -122,7 +122,9 @@ test('a connection that drops as the page becomes usable still lets the user sav
   listStoredAnswers,
 }) => {
   faultProxy.setFaults(({ url }) =>
-    /^\/(f\/|assets\/fill-)/.test(url) ? undefined : 'dropRequest',
+    /^\/(f\/|assets\/(fill|rolldown-runtime)-)/.test(url)
+      ? undefined
+      : 'dropRequest',
   );
   await openFillPage(page, template);
   await setAirplaneMode(page, faultProxy, true);
@@ -191,6 +193,7 @@ test('a tab left open across a deploy still loads its chunks, and its build is d
   await openCachedFillPage(page, template);
   const oldEntryUrl = await page
     .locator('script[type=module]')
+    .last()
     .getAttribute('src');
   const html = await (
     await fetch(`${server.url}/f/${template.shareSlug}`)

@@ -2,6 +2,7 @@ import type { EntryAssets, WebPage } from '@inkfield/core';
 import { StyleSheet } from 'react-native-web';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../src/theme';
 import globalCss from './global.css?inline';
+import iconUrl from './icon.svg?inline';
 import { PROPS_ELEMENT_ID, ROOT_ELEMENT_ID } from './pageElements';
 
 function createVariableRule(palette: Palette): string {
@@ -40,12 +41,9 @@ export default function Document({
           content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
         />
         <title>{title}</title>
-        <link rel="icon" href="/icon.svg" />
+        <link rel="icon" href={iconUrl} />
         {assets?.scriptUrls.map(url => (
-          <script key={url} type="module" src={url} />
-        ))}
-        {assets?.preloadUrls.map(url => (
-          <link key={url} rel="modulepreload" href={url} />
+          <script key={url} type="module" src={url} async={assets.isAsync} />
         ))}
         <style>{PAGE_CSS}</style>
         <style id={sheet.id}>{sheet.textContent}</style>

@@ -1,6 +1,6 @@
-declare module '*.css?inline' {
-  const css: string;
-  export default css;
+declare module '*?inline' {
+  const content: string;
+  export default content;
 }
 
 declare module 'react-native-web' {

@@ -1,7 +1,7 @@
 import Svg, { Path, Rect } from 'react-native-svg';
 import { usePalette } from '../theme';
 
-/** A pen nib on a form's answer line. web/public/icon.svg has the same shapes. */
+/** A pen nib on a form's answer line. web/icon.svg has the same shapes. */
 export default function BrandMark({ size }: { size: number }) {
   const palette = usePalette();
   return (

@@ -3,14 +3,10 @@ import { useMemo } from 'react';
 import { Provider } from 'react-redux';
 import RenderErrorBoundary from '../../src/components/RenderErrorBoundary';
 import FillForm from '../../src/fill/FillForm';
-import { createFillStore } from '../../src/fill/fillStore';
 import { ServicesContext } from '../../src/platform/ServicesContext';
 import { fillServices } from '../../src/platform/web/fillServices';
+import { fillStore, serverState } from '../fillStore';
 import PageFormLayout from './PageFormLayout';
-
-/** The server only reads this store, so its requests can share it. */
-export const fillStore = createFillStore(fillServices);
-const serverState = fillStore.getState();
 
 /** `sessionStorage` throws in a browser that blocks site data, which has no draft to restore either. */
 function accessTabStorage<Result>(

@@ -19,6 +19,16 @@ export const ENTRY_PATHS = {
 
 export const RENDER_MODULE_PATH = 'web/render.tsx';
 
+/** The smaller chunk arrives first, and reads storage and compiles styles while the other downloads. */
+const FILL_CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
+  {
+    name: 'fill-start',
+    test: /react-native-web|startFillStore/,
+    tags: ['$initial'],
+  },
+  { name: 'fill', tags: ['$initial'] },
+];
+
 type Chunk = Rolldown.OutputChunk;
 
 /** Returns the URL of `entry`, then of each chunk that `listImports` leads to. */
@@ -49,8 +59,8 @@ async function describeEntries(
       entries.push([
         entry.name,
         {
-          scriptUrls: initialUrls.slice(0, 1),
-          preloadUrls: initialUrls.slice(1),
+          scriptUrls: initialUrls.toReversed(),
+          isAsync: entry.name === 'fill',
         },
       ]);
       await writeFile(
@@ -106,7 +116,7 @@ export function createViteConfig({
     root,
     appType: 'custom',
     envDir: false,
-    publicDir: 'web/public',
+    publicDir: false,
     plugins: [react(), reactNativeWeb(), addCompileHint()],
     build: {
       modulePreload: { polyfill: false },
@@ -131,7 +141,10 @@ export function createViteConfig({
         consumer: 'client',
         build: {
           ...clientBuild,
-          rolldownOptions: { input: { fill: ENTRY_PATHS.fill } },
+          rolldownOptions: {
+            input: { fill: ENTRY_PATHS.fill },
+            output: { codeSplitting: { groups: FILL_CHUNK_GROUPS } },
+          },
         },
       },
       serviceWorker: {
@@ -152,7 +165,6 @@ export function createViteConfig({
         keepProcessEnv: false,
         build: {
           outDir: `${outputDirectory}/server`,
-          copyPublicDir: false,
           rolldownOptions: {
             input: RENDER_MODULE_PATH,
             output: {

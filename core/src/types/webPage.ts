@@ -34,8 +34,10 @@ export type WebPage =
   | { name: 'notice'; props: NoticePageProps };
 
 export interface EntryAssets {
+  /** Module scripts, with the entry last. */
   scriptUrls: string[];
-  preloadUrls: string[];
+  /** True if each script may run as soon as it arrives. */
+  isAsync?: boolean;
 }
 
 export type WebAssets = Record<'app' | 'fill' | 'checkout', EntryAssets>;

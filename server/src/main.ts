@@ -1,4 +1,3 @@
-import { createServer } from 'node:http';
 import path from 'node:path';
 import { createBuiltPageRenderer } from './adapters/builtPageRenderer';
 import {
@@ -15,7 +14,11 @@ import {
 } from './config';
 import { systemClock } from './context';
 import { createDatabase } from './database';
-import { startListening, stopListening } from './httpServer';
+import {
+  createExpressServer,
+  startListening,
+  stopListening,
+} from './httpServer';
 import { createBufferedDestination, createLogger } from './logger';
 import { runMain, waitForShutdownSignal } from './processLifecycle';
 
@@ -38,7 +41,7 @@ runMain(async () => {
     pageRenderer: createBuiltPageRenderer(path.join(__dirname, '../../dist')),
     clock: systemClock,
   });
-  const server = createServer(app.requestListener);
+  const server = createExpressServer(app.requestListener);
   logger.info(
     { port: await startListening(server, settings.PORT, settings.HOST) },
     'Listening',

@@ -16,12 +16,23 @@ function quoteText(text: string): string {
 export function createCsvFormatter(locale = 'en'): (rows: Cell[][]) => string {
   const hasDecimalComma = (1.5).toLocaleString(locale).includes(',');
   const delimiter = hasDecimalComma ? ';' : ',';
-  const formatCell = (cell: Cell): Cell => {
+  const formatCell = (cell: Cell): string => {
     if (typeof cell === 'string') {
       return quoteText(cell);
     }
-    return hasDecimalComma ? cell?.toString().replace('.', ',') : cell;
+    const text = cell?.toString() ?? '';
+    return hasDecimalComma ? text.replace('.', ',') : text;
   };
-  return rows =>
-    rows.map(cells => `${cells.map(formatCell).join(delimiter)}\r\n`).join('');
+  return rows => {
+    let text = '';
+    for (const cells of rows) {
+      let separator = '';
+      for (const cell of cells) {
+        text += separator + formatCell(cell);
+        separator = delimiter;
+      }
+      text += '\r\n';
+    }
+    return text;
+  };
 }

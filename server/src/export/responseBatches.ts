@@ -8,7 +8,7 @@ import { mapConcurrently } from '../utils/streams';
 
 const PAGE_SIZE = 1000;
 /** Bounds the memory of a batch, whether a response has 5,000 answers or very long ones. */
-const MAX_BATCH_BYTES = 250_000;
+const MAX_BATCH_BYTES = 500_000;
 const ESTIMATED_ANSWER_BYTES = 60;
 /** PostgreSQL reads the next batches while this process formats one. */
 const CONCURRENT_BATCH_COUNT = 3;

@@ -2,7 +2,7 @@ import path from 'node:path';
 import {
   formatRespondent,
   QUESTION_RULES,
-  type Question,
+  type QuestionType,
 } from '@inkfield/core';
 import { sanitizeNamePart } from '../utils/fileNames';
 import type { QuestionColumn } from './columns';
@@ -23,6 +23,7 @@ export interface TableRow {
 }
 
 interface ColumnLayout extends Omit<QuestionColumn, 'header'> {
+  rules: (typeof QUESTION_RULES)[QuestionType];
   cellIndex: number;
   fileStem: string;
 }
@@ -33,11 +34,14 @@ interface Table {
 }
 
 /** Numbers and dates stay unformatted, so that a spreadsheet can calculate with them. */
-function formatAnswer(question: Question, answer: ExportedAnswer): Cell {
+function formatAnswer(
+  { question, rules }: ColumnLayout,
+  answer: ExportedAnswer,
+): Cell {
   return (
     answer.numberValue ??
     answer.dateValue ??
-    QUESTION_RULES[question.type].formatValue(answer, question).join('; ')
+    rules.formatValue(answer, question).join('; ')
   );
 }
 
@@ -63,6 +67,7 @@ export function createTable(
     layoutsByQuestionId.set(question.id, {
       question,
       hasCaptions,
+      rules: QUESTION_RULES[question.type],
       cellIndex: headers.length,
       fileStem: sanitizeNamePart(`Q${index + 1} ${header}`),
     });
@@ -90,9 +95,9 @@ export function createTable(
           `The export has no column for questionId=${questionId}`,
         );
       }
-      const { question, cellIndex, fileStem, hasCaptions } = layout;
+      const { cellIndex, fileStem, hasCaptions } = layout;
       if (!file) {
-        cells[cellIndex] = formatAnswer(question, answer);
+        cells[cellIndex] = formatAnswer(layout, answer);
         continue;
       }
       const [fileKey, bytes] = file;

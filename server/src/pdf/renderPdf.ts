@@ -6,6 +6,9 @@ import type { AppContext } from '../context';
 import { withTemporaryDirectory } from '../media/temporaryFiles';
 import type { UserRow } from '../models/User';
 import { getBrandingLogoKey } from '../services/logos';
+import { mapConcurrently } from '../utils/streams';
+
+const CONCURRENT_READ_COUNT = 4;
 
 /** The regions whose `paperSize` is US-Letter in CLDR, which `Intl` does not expose. */
 const LETTER_REGION_PATTERN = /^(?:BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)$/;
@@ -43,12 +46,19 @@ export function renderPdf(
     : images;
   return withTemporaryDirectory(async directory => {
     const imagePaths: Record<string, string> = {};
-    for (const [index, { name, storageKey }] of allImages.entries()) {
-      const imagePath = path.join(directory, String(index));
-      await pipeline(
-        await context.mediaStorage.readObject(storageKey),
-        createWriteStream(imagePath),
-      );
+    const copies = mapConcurrently(
+      allImages.entries(),
+      CONCURRENT_READ_COUNT,
+      async ([index, { name, storageKey }]) => {
+        const imagePath = path.join(directory, String(index));
+        await pipeline(
+          await context.mediaStorage.readObject(storageKey),
+          createWriteStream(imagePath),
+        );
+        return { name, imagePath };
+      },
+    );
+    for await (const { name, imagePath } of copies) {
       imagePaths[name] = imagePath;
     }
     return context.workerPool.runTask('compilePdf', {

@@ -130,9 +130,13 @@ describe('password', () => {
         .status;
     const staleClient = await verifyCode(owner.client, owner.user.email);
     server.advanceClock(10 * MINUTE_MS);
-    const freshClient = await verifyCode(owner.client, owner.user.email);
+    const freshClient = await verifyCode(
+      createClient(server),
+      owner.user.email,
+    );
+    const { token } = (await signIn(owner.user.email, TEST_PASSWORD)).data;
     expect(await changePassword(staleClient)).toBe(400);
-    expect(await changePassword(owner.client)).toBe(400);
+    expect(await changePassword(createClient(server, token))).toBe(400);
     expect(await changePassword(freshClient)).toBe(200);
     expect(await changePassword(freshClient)).toBe(400);
   });

@@ -1,13 +1,14 @@
 import { userInfo } from 'node:os';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { assertConnection } from '../server/src/database';
+import { environment } from './environment';
 
 export function getDevDatabaseUrl(): string {
   const username = encodeURIComponent(
-    process.env.PGUSER || userInfo().username,
+    environment.PGUSER || userInfo().username,
   );
   return (
-    process.env.DATABASE_URL ||
+    environment.DATABASE_URL ||
     `postgres://${username}@localhost:5432/inkfield_dev`
   );
 }

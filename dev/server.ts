@@ -9,6 +9,7 @@ import { createDatabase } from '../server/src/database';
 import { startListening } from '../server/src/httpServer';
 import { createLogger } from '../server/src/logger';
 import { runMain } from '../server/src/processLifecycle';
+import { environment } from './environment';
 import { createFakeReceiptVerifier } from './fakeReceiptVerifier';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './postgres';
 import { seedDatabase, TEST_LOGIN } from './seed';
@@ -26,7 +27,7 @@ const terminalMailer: Mailer = {
 };
 
 runMain(async () => {
-  const port = Number(process.env.PORT || 3000);
+  const port = Number(environment.PORT || 3000);
   const databaseUrl = getDevDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
 
@@ -36,7 +37,7 @@ runMain(async () => {
     config: parseServerConfig({
       PUBLIC_URL: `http://localhost:${port}`,
       SUPPORT_EMAIL: 'support@example.com',
-      ...process.env,
+      ...environment,
     }),
     logger: createLogger('warn'),
     database: createDatabase(databaseUrl, 5),
@@ -52,7 +53,7 @@ runMain(async () => {
   await startListening(
     httpServer.on('request', requestListener),
     port,
-    process.env.HOST || '127.0.0.1',
+    environment.HOST || '127.0.0.1',
   );
   console.log(`Inkfield is running at ${context.config.publicUrl}`);
   console.log(`Test login: ${TEST_LOGIN.email} / ${TEST_LOGIN.password}`);

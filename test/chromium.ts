@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
-
-const environment: NodeJS.Dict<string> = process.env;
+import { environment } from '../dev/environment';
 
 function findChromium(): string {
   const directories = environment.PATH?.split(path.delimiter) ?? [];

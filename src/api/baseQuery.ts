@@ -79,7 +79,7 @@ export const baseQuery: BaseQueryFn<
   }
   const errorCode = result.error?.code;
   if (errorCode === 'unauthenticated' && session) {
-    await dispatch(endSession({ isExpired: true }));
+    await dispatch<Promise<void>>(endSession({ isExpired: true }));
   } else if (isCached && !errorCode) {
     await cache.writeReply(request.url, result.data);
   } else if (

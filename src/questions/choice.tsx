@@ -10,7 +10,7 @@ import type { QuestionInputProps, QuestionView } from './types';
 
 function ChoiceInput(props: QuestionInputProps) {
   const { question, values, onChange, accessibility } = props;
-  const groupName = useId();
+  const groupId = useId();
   const { options = [] } = question;
   // "Other" is checked while `textValue` is defined, even if it is empty.
   const { choiceValues = [], textValue } = values[0] ?? {};
@@ -48,7 +48,7 @@ function ChoiceInput(props: QuestionInputProps) {
           <ChoiceRow
             key={option}
             role={role}
-            groupName={groupName}
+            groupName={groupId}
             label={option}
             isChecked={choiceValues.includes(option)}
             onToggle={() => toggleOption(option)}
@@ -57,7 +57,7 @@ function ChoiceInput(props: QuestionInputProps) {
         {question.allowOther && (
           <ChoiceRow
             role={role}
-            groupName={groupName}
+            groupName={groupId}
             label={OTHER_LABEL}
             isChecked={isOtherChecked}
             onToggle={() => setOtherText(isOtherChecked ? undefined : '')}

@@ -11,7 +11,7 @@ import type { QuestionInputProps, QuestionView } from './types';
 function RatingInput(props: QuestionInputProps) {
   const { question, values, onChange, accessibility } = props;
   const styles = useStyles();
-  const groupName = useId();
+  const groupId = useId();
   const { ratingMax = DEFAULT_RATING_MAX } = question;
   return (
     <>
@@ -28,7 +28,7 @@ function RatingInput(props: QuestionInputProps) {
               <SelectionControl
                 key={rating}
                 role="radio"
-                groupName={groupName}
+                groupName={groupId}
                 label={`${rating} of ${ratingMax}`}
                 isChecked={isChecked}
                 onToggle={() => onChange([{ numberValue: rating }])}

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from './test/chromium';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   globalSetup: './e2e/support/buildWeb.ts',
   forbidOnly: !!process.env.CI,
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -6,7 +6,7 @@ export const BYTE_ORDER_MARK = '\uFEFF';
 /** OWASP's list of the first characters that make a spreadsheet evaluate a cell. */
 const FORMULA_PATTERN = /^[=+\-@\t\r\n＝＋－＠]/;
 
-// csv-stringify takes three times as long as this, which was a quarter of an export's time.
+// Quoting is on the hot path of an export, and csv-stringify takes three times as long.
 function quoteText(text: string): string {
   const escapedText = text.includes('"') ? text.replaceAll('"', '""') : text;
   return FORMULA_PATTERN.test(text) ? `"'${escapedText}"` : `"${escapedText}"`;

@@ -14,7 +14,8 @@ type FixtureName =
   | 'browser.mp4'
   | '10-seconds.mp4'
   | '121-seconds.mp4'
-  | 'photo.heic';
+  | 'photo.heic'
+  | 'restart-markers.jpg';
 
 export function getFixturePath(name: FixtureName): string {
   return path.join(__dirname, 'fixtures', name);

@@ -12,7 +12,7 @@ import {
 import { buildTemplateInput, buildTextQuestions } from '../../test/factories';
 import { startFakeServer } from '../../test/fakeServer';
 import { createMediaForm, listStoredKeys } from '../../test/mediaForm';
-import { createJpeg, createPng, uploadMedia } from '../../test/mediaUpload';
+import { createPng, uploadMedia } from '../../test/mediaUpload';
 import { waitUntil } from '../../test/waitUntil';
 
 const NEW_PASSWORD = 'another long password';
@@ -41,7 +41,7 @@ async function verifyCode(client, email) {
 
 async function createAnsweredForm() {
   const form = await createMediaForm(server);
-  const media = form.buildMedia('photo', await createJpeg());
+  const media = form.buildMedia('photo', await createPng());
   const mediaId = await uploadMedia(form.response, media);
   const { id, client } = form.response;
   unwrapReply(

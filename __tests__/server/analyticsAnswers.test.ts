@@ -205,7 +205,7 @@ describe('report PDF', () => {
     ]) {
       expect(pdf.text).toContain(expectedText);
     }
-    expect(pdf.imageSizes).toHaveLength(1);
+    expect(pdf.imageSizes).toEqual([{ width: 400, height: 300 }]);
   });
 
   test('its link needs no token, and cannot be altered', async () => {

@@ -19,7 +19,7 @@ import { startResponse } from '../../test/apiClient';
 import { startFakeServer } from '../../test/fakeServer';
 import { createMediaForm, listStoredKeys } from '../../test/mediaForm';
 import {
-  createJpeg,
+  createPng,
   getFixturePath,
   postChunk,
   uploadMedia,
@@ -36,7 +36,7 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   form = await createMediaForm(server);
-  photo = form.buildMedia('photo', await createJpeg());
+  photo = form.buildMedia('photo', await createPng());
   scope = {
     ownerId: form.owner.user.id,
     templateId: form.template.id,

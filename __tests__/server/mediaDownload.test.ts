@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { createSignedMediaUrlFactory } from '../../server/src/serializers/media';
 import { HOUR_MS } from '../../server/src/utils/time';
 import { createClient, signUpOwner } from '../../test/apiClient';
@@ -69,6 +70,26 @@ test('HEAD gives the size, and its ETag revalidates the file', async () => {
   const { headers } = await form.owner.client.head(`/media/${photo.id}`);
   expect(headers['content-length']).toBe(String(photo.content.length));
   expect((await getPhoto({ 'If-None-Match': headers.etag })).status).toBe(304);
+});
+
+test('the thumbnail of a clean JPEG is made on request, with ranges and revalidation', async () => {
+  const getThumbnail = (headers?) =>
+    createClient(server).get(createUrl(), {
+      headers,
+      responseType: 'arraybuffer',
+    });
+  const { data, headers } = await getThumbnail();
+  expect(await sharp(data).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 400,
+    height: 300,
+  });
+  expect((await getThumbnail({ Range: 'bytes=10-99' })).data).toEqual(
+    data.subarray(10, 100),
+  );
+  expect((await getThumbnail({ 'If-None-Match': headers.etag })).status).toBe(
+    304,
+  );
 });
 
 test('neither the responder nor another owner can read a file', async () => {

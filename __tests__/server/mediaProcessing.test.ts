@@ -17,6 +17,7 @@ import {
 } from '../../test/mediaUpload';
 
 const LOCATION = '+48.8584+002.2945';
+const START_OF_SCAN = Buffer.of(0xff, 0xda);
 let server;
 let form;
 
@@ -148,6 +149,26 @@ describe('photos', () => {
     },
   );
 
+  test('stores a JPEG with restart markers byte for byte', async () => {
+    const photo = readFixture('restart-markers.jpg');
+    const { file, thumbnail } = await storeMedia('photo', photo);
+    expect(file.equals(photo)).toBe(true);
+    expect(await readPixel(thumbnail, 399, 299)).toEqual([1, 0, 0]);
+  });
+
+  test('an accepted JPEG has a thumbnail although its last rows are damaged', async () => {
+    const photo = await createJpeg({ color: 'red' });
+    const { thumbnail } = await storeMedia(
+      'photo',
+      Buffer.concat([
+        photo.subarray(0, -600),
+        Buffer.alloc(2000, 'ff00', 'hex'),
+        photo.subarray(-2),
+      ]),
+    );
+    expect(await readPixel(thumbnail, 0, 0)).toEqual([1, 0, 0]);
+  });
+
   test.each([800, 3000])(
     'removes EXIF, XMP, comments and trailers from a photo %i px wide',
     async width => {
@@ -213,6 +234,18 @@ describe('photos', () => {
     ],
     ['a video', () => readFixture('h264.mp4')],
     ['a truncated JPEG', async () => (await createJpeg()).subarray(0, 1200)],
+    [
+      'a JPEG whose scan names an undefined Huffman table',
+      async () => {
+        const jpeg = await createJpeg();
+        jpeg[jpeg.indexOf(START_OF_SCAN) + 6] = 0x33;
+        return jpeg;
+      },
+    ],
+    [
+      'a JPEG that lost data between its restart markers',
+      () => readFixture('restart-markers.jpg').fill(0, 1000, 2500),
+    ],
     ['a truncated PNG', async () => (await createPng()).subarray(0, 1200)],
     ['a truncated HEIC', () => readFixture('photo.heic').subarray(0, 300)],
   ])('refuses %s', async (_name, createContent) => {

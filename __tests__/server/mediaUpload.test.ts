@@ -78,9 +78,7 @@ describe('chunks', () => {
       );
     }
     expect(await downloadMedia(photo)).toEqual(photo.content);
-    expect(await listKeys()).toEqual(
-      Array(2).fill(expect.stringMatching(/\.jpg$/)),
-    );
+    expect(await listKeys()).toEqual([expect.stringMatching(/\.jpg$/)]);
   });
 
   test.each([400, 1600])(

@@ -6,6 +6,7 @@ import {
   type QuestionAnalytics,
 } from '@inkfield/core';
 import type { AppContext } from '../context';
+import { getThumbnailSourceKey } from '../media/storageKeys';
 import type { TemplateRow } from '../models/Template';
 import type { UserRow } from '../models/User';
 import { renderPdf } from '../pdf/renderPdf';
@@ -85,8 +86,9 @@ export async function renderReportPdf(
       },
       displayLocale,
     ),
-    images: rows.flatMap(({ id, media }) =>
-      media?.thumbnailKey ? { name: id, storageKey: media.thumbnailKey } : [],
-    ),
+    images: rows.flatMap(({ id, media }) => {
+      const storageKey = media && getThumbnailSourceKey(media);
+      return storageKey ? { name: id, storageKey, isThumbnail: true } : [];
+    }),
   });
 }

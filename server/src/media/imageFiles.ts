@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { LIMITS, type Size } from '@inkfield/core';
 import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
-import type { ProcessedMedia } from '../workers/media/types';
+import type { ProcessedFile } from '../workers/media/types';
 import { stripJpegMetadata } from './jpegSegments';
 import type { TemporaryFile } from './temporaryFiles';
 
@@ -9,7 +9,7 @@ import type { TemporaryFile } from './temporaryFiles';
 sharp.cache(false);
 sharp.concurrency(1);
 
-const THUMBNAIL_LONG_SIDE_PX = 400;
+export const THUMBNAIL_LONG_SIDE_PX = 400;
 
 export interface EncodedImage extends Size {
   content: Buffer;
@@ -23,6 +23,11 @@ export function createDecoder(content: Buffer): Sharp {
     failOn: 'error',
     limitInputPixels: LIMITS.photoPixelCount,
   });
+}
+
+/** A stored image is upright and was accepted at its upload, so no number of decoder warnings fails it. */
+export function openStoredImage(content: Buffer): Sharp {
+  return sharp(content, { failOn: 'none', unlimited: true });
 }
 
 export function readImageMetadata(content: Buffer): Promise<Metadata> {
@@ -56,16 +61,23 @@ export async function writeOutput(
   return { path, size: content.length };
 }
 
+export function encodeThumbnail(
+  image: Sharp,
+  longSidePx = THUMBNAIL_LONG_SIDE_PX,
+): Promise<Buffer> {
+  return scaleImage(image, longSidePx, 'linear')
+    .jpeg({ quality: 78, optimiseCoding: false })
+    .toBuffer();
+}
+
 export async function writeThumbnail(
   image: Sharp,
   inputPath: string,
-  longSidePx: number,
+  longSidePx?: number,
 ): Promise<TemporaryFile> {
   return writeOutput(
     `${inputPath}.thumbnail`,
-    await scaleImage(image, longSidePx, 'linear')
-      .jpeg({ quality: 78, optimiseCoding: false })
-      .toBuffer(),
+    await encodeThumbnail(image, longSidePx),
   );
 }
 
@@ -86,19 +98,12 @@ export async function reuseJpeg(input: Buffer): Promise<EncodedImage | null> {
   return isReusable ? { content, width, height, format } : null;
 }
 
-/** Writes `image`, unless it equals the `input` at `inputPath`, and its thumbnail. */
-export async function writeImageFiles(
-  image: EncodedImage,
+/** Writes `image`, unless it equals the `input` at `inputPath`. */
+export async function writeImageFile(
+  { content, width, height, format }: EncodedImage,
   input: Buffer,
   inputPath: string,
-): Promise<ProcessedMedia> {
-  const { content, width, height, format } = image;
-  // Decoding the thumbnail also proves that a reused JPEG is readable.
-  const thumbnail = await writeThumbnail(
-    createDecoder(content),
-    inputPath,
-    THUMBNAIL_LONG_SIDE_PX,
-  );
+): Promise<ProcessedFile> {
   const file = content.equals(input)
     ? { path: inputPath, size: input.length }
     : await writeOutput(`${inputPath}.processed`, content);
@@ -106,8 +111,5 @@ export async function writeImageFiles(
     format === 'png'
       ? { mimeType: 'image/png', extension: 'png' }
       : { mimeType: 'image/jpeg', extension: 'jpg' };
-  return {
-    file: { ...file, ...fileType, width, height, durationSec: null },
-    thumbnail,
-  };
+  return { ...file, ...fileType, width, height, durationSec: null };
 }

@@ -3,6 +3,8 @@ const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE = 0xd8;
 const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
+const FIRST_RESTART = 0xd0;
+const LAST_RESTART = 0xd7;
 const COMMENT = 0xfe;
 /** Baseline, extended and progressive frames, Huffman and quantization tables, and the restart interval. */
 const IMAGE_DATA_MARKERS = [0xc0, 0xc1, 0xc2, 0xc4, 0xdb, 0xdd, START_OF_SCAN];
@@ -31,12 +33,16 @@ function findScanEnd(content: Buffer, startOffset: number): number {
   let offset = content.indexOf(MARKER_PREFIX, startOffset);
   while (offset >= 0) {
     const marker = content[offset + 1] ?? END_OF_IMAGE;
-    if (marker !== 0 && (marker < 0xd0 || marker > 0xd7)) {
+    if (marker !== 0 && (marker < FIRST_RESTART || marker > LAST_RESTART)) {
       return offset;
     }
     offset = content.indexOf(MARKER_PREFIX, offset + 2);
   }
   return content.length;
+}
+
+export function hasRestartMarkers(content: Buffer): boolean {
+  return content.includes(Buffer.of(MARKER_PREFIX, FIRST_RESTART));
 }
 
 /**

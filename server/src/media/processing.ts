@@ -3,7 +3,13 @@ import { InvalidMediaError, LIMITS, type MediaKind } from '@inkfield/core';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
 import type { ProcessedMedia, TaskResult } from '../workers/media/types';
-import { reuseJpeg, writeImageFiles } from './imageFiles';
+import {
+  createDecoder,
+  reuseJpeg,
+  writeImageFile,
+  writeThumbnail,
+} from './imageFiles';
+import { hasRestartMarkers } from './jpegSegments';
 import type { TemporaryFile } from './temporaryFiles';
 
 function unwrapOutput<Output>(result: TaskResult<Output>): Output {
@@ -11,6 +17,26 @@ function unwrapOutput<Output>(result: TaskResult<Output>): Output {
     throw new InvalidMediaError(result.refusalMessage);
   }
   return result.output;
+}
+
+/**
+ * Throws unless the baseline JPEG in `content` is readable. libjpeg finds every fatal error by the
+ * first pixel, and can detect later damage only at restart markers. A file that has them is
+ * decoded whole, which also gives its thumbnail.
+ */
+async function verifyBaselineJpeg(
+  content: Buffer,
+  inputPath: string,
+): Promise<TemporaryFile | null> {
+  const decoder = createDecoder(content);
+  if (hasRestartMarkers(content)) {
+    return writeThumbnail(decoder, inputPath);
+  }
+  await decoder
+    .extract({ left: 0, top: 0, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+  return null;
 }
 
 /**
@@ -28,7 +54,10 @@ async function processBaselineJpeg({
   try {
     const image = await reuseJpeg(input);
     return image?.format === 'baselineJpeg'
-      ? await writeImageFiles(image, input, path)
+      ? {
+          thumbnail: await verifyBaselineJpeg(image.content, path),
+          file: await writeImageFile(image, input, path),
+        }
       : null;
   } catch {
     // The worker meets the same error, and decides whether it refuses the file.

@@ -1,9 +1,15 @@
 import path from 'node:path';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { stringField } from '@inkfield/core/schemas';
 import type { Request, Response } from 'express';
 import type { Attributes } from 'sequelize';
 import { object } from 'yup';
-import { ObjectNotFoundError, type ByteRange } from '../adapters/mediaStorage';
+import {
+  ObjectNotFoundError,
+  throwUnavailableError,
+  type ByteRange,
+} from '../adapters/mediaStorage';
 import type { AppContext } from '../context';
 import { createNotFoundError } from '../errors';
 import { parseInput } from '../middleware/validation';
@@ -11,6 +17,8 @@ import type { MediaRow } from '../models/Media';
 import { MEDIA_VARIANTS } from '../serializers/media';
 import { hashText } from '../utils/tokens';
 import { sendStream } from '../utils/streams';
+import { encodeThumbnail, openStoredImage } from './imageFiles';
+import { getThumbnailSourceKey } from './storageKeys';
 
 const querySchema = object({
   variant: stringField.oneOf(MEDIA_VARIANTS).default('file'),
@@ -34,18 +42,54 @@ function selectRange(
     : undefined;
 }
 
+interface MediaSource {
+  bytes: number;
+  openStream: (range?: ByteRange) => Readable | Promise<Readable>;
+}
+
+function readMediaObject(
+  { mediaStorage, logger }: AppContext,
+  key: string,
+  range?: ByteRange,
+): Promise<Readable> {
+  return mediaStorage.readObject(key, range).catch((error: unknown) => {
+    if (!(error instanceof ObjectNotFoundError)) {
+      throw error;
+    }
+    logger.error({ error }, 'Media object is missing');
+    throw createNotFoundError('file');
+  });
+}
+
+async function reducePhoto(
+  context: AppContext,
+  key: string,
+): Promise<MediaSource> {
+  const photo = await buffer(await readMediaObject(context, key)).catch(
+    throwUnavailableError,
+  );
+  const content = await encodeThumbnail(openStoredImage(photo));
+  return {
+    bytes: content.length,
+    openStream: range =>
+      Readable.from(
+        range ? content.subarray(range.start, range.end + 1) : content,
+      ),
+  };
+}
+
 /** Sends the file or thumbnail of `media`, as the query's `variant` selects. The caller authorizes the request. */
 export async function sendMedia(
-  { mediaStorage, logger }: AppContext,
+  context: AppContext,
   request: Request,
   response: Response,
   media: Attributes<MediaRow>,
 ): Promise<void> {
-  const [key, bytes, mimeType] =
+  const [key, storedBytes, mimeType] =
     parseInput(querySchema, request.query).variant === 'file'
       ? [media.fileKey, media.bytes, media.mimeType]
-      : [media.thumbnailKey, media.thumbnailBytes, 'image/jpeg'];
-  if (!key || !bytes) {
+      : [getThumbnailSourceKey(media), media.thumbnailBytes, 'image/jpeg'];
+  if (!key) {
     throw createNotFoundError('file');
   }
 
@@ -60,21 +104,20 @@ export async function sendMedia(
     response.status(304).end();
     return;
   }
+  const { bytes, openStream }: MediaSource =
+    storedBytes === null
+      ? await reducePhoto(context, key)
+      : {
+          bytes: storedBytes,
+          openStream: range => readMediaObject(context, key, range),
+        };
   const range = selectRange(request, bytes, entityTag);
   if (range === 'unsatisfiable') {
     response.status(416).set('Content-Range', `bytes */${bytes}`).end();
     return;
   }
 
-  const content = await mediaStorage
-    .readObject(key, range)
-    .catch((error: unknown) => {
-      if (!(error instanceof ObjectNotFoundError)) {
-        throw error;
-      }
-      logger.error({ error }, 'Media object is missing');
-      throw createNotFoundError('file');
-    });
+  const content = await openStream(range);
   response.set({
     'Content-Type': mimeType,
     'Content-Length': range ? range.end - range.start + 1 : bytes,

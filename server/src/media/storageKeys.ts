@@ -1,3 +1,5 @@
+import type { Attributes } from 'sequelize';
+import type { MediaRow } from '../models/Media';
 import { generateToken } from '../utils/tokens';
 
 /** The files of an account, of one of its templates, or of one response to that template. */
@@ -33,6 +35,15 @@ export function generateMediaKey(
   extension: string,
 ): string {
   return `${getStoragePrefix(scope)}/${mediaId}.${generateToken(12)}.${extension}`;
+}
+
+/** Returns the stored thumbnail, or else the photo that is reduced on request. Null for a video without a poster. */
+export function getThumbnailSourceKey({
+  kind,
+  fileKey,
+  thumbnailKey,
+}: Attributes<MediaRow>): string | null {
+  return thumbnailKey ?? (kind === 'video' ? null : fileKey);
 }
 
 const UUID_SOURCE = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';

@@ -2,7 +2,12 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MEGABYTE, type Size } from '@inkfield/core';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
-import { createDecoder, readImageMetadata } from '../media/imageFiles';
+import {
+  encodeThumbnail,
+  openStoredImage,
+  readImageMetadata,
+  THUMBNAIL_LONG_SIDE_PX,
+} from '../media/imageFiles';
 import { mapConcurrently } from '../utils/streams';
 
 const TEMPLATE_DIRECTORY = path.join(__dirname, 'templates');
@@ -63,21 +68,27 @@ const compiler = NodeCompiler.create({
   ],
 });
 
+/** A JPEG or PNG file. */
+export interface ImageFile {
+  /** The template shows the image with `render-image(name)`. */
+  name: string;
+  path: string;
+  isThumbnail?: boolean;
+}
+
 export interface CompileInput {
   /** A file in `templates`, without its extension. */
   templateName: string;
   /** Passed as JSON, so that users' text is never read as markup. */
   document: object;
-  /** JPEG and PNG files, by the name that the template uses. */
-  imagePaths: Record<string, string>;
+  images: ImageFile[];
 }
 
-async function readPrintImage(
-  imagePath: string,
+async function reduceToPrintSize(
+  content: Buffer,
+  size: Size,
   imageCount: number,
-): Promise<{ data: Buffer; info: Size }> {
-  const content = await readFile(imagePath);
-  const size = await readImageMetadata(content);
+): Promise<Buffer> {
   const longSidePx = Math.ceil(
     IMAGE_LONG_SIDE_PX *
       Math.min(1, Math.sqrt(MAX_FULL_SIZE_IMAGE_COUNT / imageCount)),
@@ -87,38 +98,51 @@ async function readPrintImage(
     (imageCount <= MAX_UNCHANGED_IMAGE_COUNT &&
       content.length <= MAX_UNCHANGED_IMAGE_BYTES / imageCount);
   if (isEmbeddedUnchanged) {
-    return { data: content, info: size };
+    return content;
   }
   // Chroma subsampling would blur the coloured strokes of a drawing.
-  return createDecoder(content)
+  return openStoredImage(content)
     .resize(longSidePx, longSidePx, {
       fit: 'inside',
       kernel: 'cubic',
     })
     .jpeg({ force: false, chromaSubsampling: '4:4:4', optimiseCoding: false })
-    .toBuffer({ resolveWithObject: true });
+    .toBuffer();
+}
+
+async function readPrintImage(
+  { name, path, isThumbnail }: ImageFile,
+  imageCount: number,
+): Promise<{ name: string; content: Buffer; aspectRatio: number }> {
+  const content = await readFile(path);
+  const size = await readImageMetadata(content);
+  return {
+    name,
+    content: await (isThumbnail &&
+    Math.max(size.width, size.height) > THUMBNAIL_LONG_SIDE_PX
+      ? encodeThumbnail(openStoredImage(content))
+      : reduceToPrintSize(content, size, imageCount)),
+    aspectRatio: size.width / size.height,
+  };
 }
 
 /** Blocks its process while it compiles, and must not run concurrently; call it through the worker pool. */
 export async function compilePdf({
   templateName,
   document,
-  imagePaths,
+  images,
 }: CompileInput): Promise<Buffer> {
-  const images = Object.entries(imagePaths);
   try {
     const aspectRatios: Record<string, number> = {};
-    const printImages = mapConcurrently(
-      images,
-      IMAGE_CONCURRENCY,
-      async ([name, imagePath]) => ({
-        name,
-        ...(await readPrintImage(imagePath, images.length)),
-      }),
+    const printImages = mapConcurrently(images, IMAGE_CONCURRENCY, image =>
+      readPrintImage(image, images.length),
     );
-    for await (const { name, data, info } of printImages) {
-      compiler.mapShadow(path.join(TEMPLATE_DIRECTORY, 'images', name), data);
-      aspectRatios[name] = info.width / info.height;
+    for await (const { name, content, aspectRatio } of printImages) {
+      compiler.mapShadow(
+        path.join(TEMPLATE_DIRECTORY, 'images', name),
+        content,
+      );
+      aspectRatios[name] = aspectRatio;
     }
     const compilation = compiler.compile({
       mainFilePath: path.join(TEMPLATE_DIRECTORY, `${templateName}.typ`),

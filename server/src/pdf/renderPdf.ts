@@ -7,6 +7,7 @@ import { withTemporaryDirectory } from '../media/temporaryFiles';
 import type { UserRow } from '../models/User';
 import { getBrandingLogoKey } from '../services/logos';
 import { mapConcurrently } from '../utils/streams';
+import type { ImageFile } from './compiler';
 
 const CONCURRENT_READ_COUNT = 4;
 
@@ -18,9 +19,7 @@ function getPaperName(locale: string | undefined): string {
   return region && LETTER_REGION_PATTERN.test(region) ? 'us-letter' : 'a4';
 }
 
-export interface PdfImage {
-  /** The template shows the image with `render-image(name)`. */
-  name: string;
+export interface PdfImage extends Omit<ImageFile, 'path'> {
   storageKey: string;
 }
 
@@ -45,26 +44,26 @@ export function renderPdf(
     ? [...images, { name: 'logo', storageKey: logoKey }]
     : images;
   return withTemporaryDirectory(async directory => {
-    const imagePaths: Record<string, string> = {};
+    const imageFiles: ImageFile[] = [];
     const copies = mapConcurrently(
       allImages.entries(),
       CONCURRENT_READ_COUNT,
-      async ([index, { name, storageKey }]) => {
+      async ([index, { storageKey, ...image }]) => {
         const imagePath = path.join(directory, String(index));
         await pipeline(
           await context.mediaStorage.readObject(storageKey),
           createWriteStream(imagePath),
         );
-        return { name, imagePath };
+        return { ...image, path: imagePath };
       },
     );
-    for await (const { name, imagePath } of copies) {
-      imagePaths[name] = imagePath;
+    for await (const imageFile of copies) {
+      imageFiles.push(imageFile);
     }
     return context.workerPool.runTask('compilePdf', {
       templateName,
       document: { title, paper: getPaperName(displayLocale.locale), data },
-      imagePaths,
+      images: imageFiles,
     });
   });
 }

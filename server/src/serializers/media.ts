@@ -1,6 +1,7 @@
 import type { Media } from '@inkfield/core';
 import type { Attributes } from 'sequelize';
 import type { AppContext } from '../context';
+import { getThumbnailSourceKey } from '../media/storageKeys';
 import type { MediaRow } from '../models/Media';
 import { createSignedUrl } from '../services/signedUrls';
 
@@ -28,7 +29,8 @@ export function serializeMedia(
     ownerResponseId: media.ownerResponseId,
     kind: media.kind,
     url: createUrl(media.id, 'file'),
-    thumbnailUrl: media.thumbnailKey && createUrl(media.id, 'thumbnail'),
+    thumbnailUrl:
+      getThumbnailSourceKey(media) && createUrl(media.id, 'thumbnail'),
     publicId: media.publicId,
     mimeType: media.mimeType,
     width: media.width,

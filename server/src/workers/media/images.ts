@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { LIMITS, type MediaKind, type Size } from '@inkfield/core';
 import {
+  createDecoder,
   reuseJpeg,
   scaleImage,
-  writeImageFiles,
+  writeImageFile,
   writeOutput,
   writeThumbnail,
   type EncodedImage,
@@ -39,7 +40,11 @@ export async function processImage(
 ): Promise<ProcessedMedia> {
   const input = await readFile(inputPath);
   const image = (await reuseJpeg(input)) ?? (await encodeImage(input, kind));
-  return writeImageFiles(image, input, inputPath);
+  return {
+    // Decoding the thumbnail also proves that a reused JPEG is readable.
+    thumbnail: await writeThumbnail(createDecoder(image.content), inputPath),
+    file: await writeImageFile(image, input, inputPath),
+  };
 }
 
 export async function processPoster(inputPath: string): Promise<TemporaryFile> {

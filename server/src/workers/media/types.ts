@@ -10,7 +10,7 @@ export interface ProcessedFile extends Size, TemporaryFile {
 
 export interface ProcessedMedia {
   file: ProcessedFile;
-  /** A JPEG; null for a video without a readable poster. */
+  /** A JPEG; null for a video without a readable poster, and for a photo that is reduced on request. */
   thumbnail: TemporaryFile | null;
 }
 

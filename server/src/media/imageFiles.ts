@@ -14,6 +14,7 @@ export const THUMBNAIL_LONG_SIDE_PX = 400;
 export interface EncodedImage extends Size {
   content: Buffer;
   format: 'png' | 'baselineJpeg' | 'progressiveJpeg';
+  hasRestartMarkers?: boolean;
 }
 
 /** Cameras write JPEGs that decode with warnings, so only errors and truncation are refused. */
@@ -83,8 +84,8 @@ export async function writeThumbnail(
 
 /** Returns the JPEG in `input` if it can be stored without a second encoding, which costs time and quality. */
 export async function reuseJpeg(input: Buffer): Promise<EncodedImage | null> {
-  const content = stripJpegMetadata(input);
-  if (!content) {
+  const jpeg = stripJpegMetadata(input);
+  if (!jpeg) {
     return null;
   }
   const metadata = await readImageMetadata(input);
@@ -95,7 +96,7 @@ export async function reuseJpeg(input: Buffer): Promise<EncodedImage | null> {
     metadata.channels <= 3 &&
     metadata.depth === 'uchar';
   const format = metadata.isProgressive ? 'progressiveJpeg' : 'baselineJpeg';
-  return isReusable ? { content, width, height, format } : null;
+  return isReusable ? { ...jpeg, width, height, format } : null;
 }
 
 /** Writes `image`, unless it equals the `input` at `inputPath`. */

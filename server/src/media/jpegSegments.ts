@@ -3,11 +3,18 @@ const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE = 0xd8;
 const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
-const FIRST_RESTART = 0xd0;
-const LAST_RESTART = 0xd7;
+const RESTART_INTERVAL = 0xdd;
 const COMMENT = 0xfe;
-/** Baseline, extended and progressive frames, Huffman and quantization tables, and the restart interval. */
-const IMAGE_DATA_MARKERS = [0xc0, 0xc1, 0xc2, 0xc4, 0xdb, 0xdd, START_OF_SCAN];
+/** Baseline, extended and progressive frames, and Huffman and quantization tables, come first. */
+const IMAGE_DATA_MARKERS = [
+  0xc0,
+  0xc1,
+  0xc2,
+  0xc4,
+  0xdb,
+  RESTART_INTERVAL,
+  START_OF_SCAN,
+];
 
 /** Bounds the time spent on a crafted file; a camera writes a few dozen. */
 const MAX_SEGMENT_COUNT = 500;
@@ -33,7 +40,7 @@ function findScanEnd(content: Buffer, startOffset: number): number {
   let offset = content.indexOf(MARKER_PREFIX, startOffset);
   while (offset >= 0) {
     const marker = content[offset + 1] ?? END_OF_IMAGE;
-    if (marker !== 0 && (marker < FIRST_RESTART || marker > LAST_RESTART)) {
+    if (marker !== 0 && (marker < 0xd0 || marker > 0xd7)) {
       return offset;
     }
     offset = content.indexOf(MARKER_PREFIX, offset + 2);
@@ -41,15 +48,16 @@ function findScanEnd(content: Buffer, startOffset: number): number {
   return content.length;
 }
 
-export function hasRestartMarkers(content: Buffer): boolean {
-  return content.includes(Buffer.of(MARKER_PREFIX, FIRST_RESTART));
+interface StrippedJpeg {
+  content: Buffer;
+  hasRestartMarkers: boolean;
 }
 
 /**
  * Returns `content` without EXIF, XMP, IPTC, comments and whatever follows the image, such as
  * a motion photo's video. The pixels are unchanged. Returns null unless it is a well-formed JPEG.
  */
-export function stripJpegMetadata(content: Buffer): Buffer | null {
+export function stripJpegMetadata(content: Buffer): StrippedJpeg | null {
   if (content[0] !== MARKER_PREFIX || content[1] !== START_OF_IMAGE) {
     return null;
   }
@@ -64,7 +72,13 @@ export function stripJpegMetadata(content: Buffer): Buffer | null {
     if (marker === END_OF_IMAGE) {
       segments.push(content.subarray(offset, offset + 2));
       const byteCount = segments.reduce((sum, { length }) => sum + length, 0);
-      return byteCount === content.length ? content : Buffer.concat(segments);
+      return {
+        content:
+          byteCount === content.length ? content : Buffer.concat(segments),
+        hasRestartMarkers: segments.some(
+          segment => segment[1] === RESTART_INTERVAL,
+        ),
+      };
     }
     const isMetadata = marker === COMMENT || (marker >= 0xe0 && marker <= 0xef);
     if (

@@ -8,8 +8,8 @@ import {
   reuseJpeg,
   writeImageFile,
   writeThumbnail,
+  type EncodedImage,
 } from './imageFiles';
-import { hasRestartMarkers } from './jpegSegments';
 import type { TemporaryFile } from './temporaryFiles';
 
 function unwrapOutput<Output>(result: TaskResult<Output>): Output {
@@ -25,11 +25,11 @@ function unwrapOutput<Output>(result: TaskResult<Output>): Output {
  * decoded whole, which also gives its thumbnail.
  */
 async function verifyBaselineJpeg(
-  content: Buffer,
+  { content, hasRestartMarkers }: EncodedImage,
   inputPath: string,
 ): Promise<TemporaryFile | null> {
   const decoder = createDecoder(content);
-  if (hasRestartMarkers(content)) {
+  if (hasRestartMarkers) {
     return writeThumbnail(decoder, inputPath);
   }
   await decoder
@@ -55,7 +55,7 @@ async function processBaselineJpeg({
     const image = await reuseJpeg(input);
     return image?.format === 'baselineJpeg'
       ? {
-          thumbnail: await verifyBaselineJpeg(image.content, path),
+          thumbnail: await verifyBaselineJpeg(image, path),
           file: await writeImageFile(image, input, path),
         }
       : null;

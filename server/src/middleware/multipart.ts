@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { formatBytes } from '@inkfield/core';
 import type { Request, Response } from 'express';
 import multer, { diskStorage, MulterError } from 'multer';
@@ -41,6 +42,7 @@ export async function receiveFiles(
   const parseBody = multer({
     storage: diskStorage({
       destination: (_request, _file, callback) => callback(null, directory),
+      filename: (_request, _file, callback) => callback(null, randomUUID()),
     }),
     limits: {
       fileSize: maxFileBytes,

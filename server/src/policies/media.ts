@@ -15,11 +15,10 @@ import {
   type UploadDeclaration,
 } from '../media/uploadState';
 import type { MediaRow } from '../models/Media';
-import { prepareStatement } from '../preparedStatements';
 import { getTemplateVersion } from '../services/templateVersions';
 import {
   assertAcceptsSubmission,
-  findSubmission,
+  createSubmissionFinder,
   type Submission,
 } from './submissions';
 
@@ -58,20 +57,19 @@ export interface Upload {
   quotaBytes: number;
 }
 
-interface AccountRow {
-  plan: Plan;
-  planRenewsAt: Date | null;
-  usedBytes: number;
-  state: MediaState | null;
+interface UploadColumns {
+  account: { plan: Plan; planRenewsAt: string | null; usedBytes: number };
+  storedState: MediaState | null;
   uploadCount: number;
 }
 
-const FIND_ACCOUNT_STATEMENT = prepareStatement(`
-  SELECT u.plan, u."planRenewsAt", mu.bytes::float8 AS "usedBytes",
-         (SELECT to_json(m) FROM media m WHERE m.id = $mediaId) AS state,
-         (SELECT count(*) FILTER (WHERE "questionId" = $questionId)::integer
-          FROM media WHERE "ownerResponseId" = $responseId) AS "uploadCount"
-  FROM users u JOIN media_usage mu ON mu."ownerId" = u.id WHERE u.id = $ownerId`);
+const findSubmissionWithUpload = createSubmissionFinder<UploadColumns>(
+  `(SELECT json_build_object('plan', plan, 'planRenewsAt', "planRenewsAt", 'usedBytes', bytes)
+    FROM users u JOIN media_usage mu ON mu."ownerId" = u.id WHERE u.id = t."ownerId") AS account`,
+  '(SELECT to_json(m) FROM media m WHERE m.id = $mediaId) AS "storedState"',
+  `(SELECT count(*) FILTER (WHERE "questionId" = $questionId)::integer
+    FROM media WHERE "ownerResponseId" = r.id) AS "uploadCount"`,
+);
 
 function assertSameUpload(state: MediaState, request: UploadRequest): void {
   if (state.ownerResponseId !== request.responseId) {
@@ -117,27 +115,22 @@ export async function findUpload(
   context: AppContext,
   request: UploadRequest,
 ): Promise<Upload> {
-  const { database, config, clock } = context;
-  const submission = await findSubmission(
+  const { config, clock } = context;
+  const submission = await findSubmissionWithUpload(
     context,
     request.responseId,
     request.tokenHash,
+    { mediaId: request.id, questionId: request.questionId },
   );
-  const { id: responseId, templateId, ownerId } = submission;
-  const [account] = await database.queryPrepared<AccountRow>(
-    FIND_ACCOUNT_STATEMENT,
-    {
-      ownerId,
-      responseId,
-      mediaId: request.id,
-      questionId: request.questionId,
-    },
-  );
-  if (!account) {
-    throw createNotFoundError('response');
-  }
+  const {
+    id: responseId,
+    templateId,
+    ownerId,
+    account,
+    storedState,
+  } = submission;
   const scope = { ownerId, templateId, responseId };
-  const state = account.state ?? createInitialState(scope, request);
+  const state = storedState ?? createInitialState(scope, request);
   assertSameUpload(state, request);
   if (state.uploadState !== 'uploaded') {
     if (submission.status === 'submitted') {
@@ -149,7 +142,7 @@ export async function findUpload(
     assertAcceptsSubmission(submission);
     await assertQuestionTakesKind(context, submission, request);
   }
-  if (!account.state && account.uploadCount >= MAX_UPLOADS_PER_QUESTION) {
+  if (!storedState && submission.uploadCount >= MAX_UPLOADS_PER_QUESTION) {
     throw createFieldError(
       'questionId',
       `A response can upload at most ${MAX_UPLOADS_PER_QUESTION} files for one question.`,

@@ -23,30 +23,42 @@ export interface Submission {
   notifyOnResponse: boolean;
 }
 
-const FIND_SUBMISSION_STATEMENT = prepareStatement(`
-  SELECT r.id, r."templateId", r."templateVersion", r.status, r."isViaLink", r."submittedAt",
-         r."answersHash", t."ownerId", t.status AS "templateStatus",
-         t."deletedAt" AS "templateDeletedAt", t."notifyOnResponse"
-  FROM responses r JOIN templates t ON t.id = r."templateId"
-  WHERE r.id = $responseId AND r."tokenHash" = $tokenHash`);
-
-/** Returns the response `responseId`. With the hash of another token it is not found. */
-export async function findSubmission(
-  { database }: AppContext,
+type SubmissionFinder<Extra> = (
+  context: AppContext,
   responseId: string,
   tokenHash: string,
-): Promise<Submission> {
-  const [submission] = isUuid(responseId)
-    ? await database.queryPrepared<Submission>(FIND_SUBMISSION_STATEMENT, {
-        responseId,
-        tokenHash,
-      })
-    : [];
-  if (!submission) {
-    throw createNotFoundError('response');
-  }
-  return submission;
+  extraBind?: Record<string, unknown>,
+) => Promise<Submission & Extra>;
+
+/**
+ * Returns a function that finds a response; with the hash of another token it is not found.
+ * `extraColumns` select the fields of `Extra` from the response `r` and its template `t`.
+ */
+export function createSubmissionFinder<Extra>(
+  ...extraColumns: string[]
+): SubmissionFinder<Extra> {
+  const statement = prepareStatement(`
+    SELECT r.id, r."templateId", r."templateVersion", r.status, r."isViaLink", r."submittedAt",
+           r."answersHash", t."ownerId", t.status AS "templateStatus", t."deletedAt" AS "templateDeletedAt",
+           ${['t."notifyOnResponse"', ...extraColumns].join()}
+    FROM responses r JOIN templates t ON t.id = r."templateId"
+    WHERE r.id = $responseId AND r."tokenHash" = $tokenHash`);
+  return async ({ database }, responseId, tokenHash, extraBind) => {
+    const [submission] = isUuid(responseId)
+      ? await database.queryPrepared<Submission & Extra>(statement, {
+          responseId,
+          tokenHash,
+          ...extraBind,
+        })
+      : [];
+    if (!submission) {
+      throw createNotFoundError('response');
+    }
+    return submission;
+  };
 }
+
+export const findSubmission = createSubmissionFinder();
 
 /** Throws unless the template accepts `submission`. Owners fill in their own template in any status. */
 export function assertAcceptsSubmission({

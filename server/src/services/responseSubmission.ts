@@ -11,6 +11,7 @@ import { ApiError } from '../errors';
 import type { UserRow } from '../models/User';
 import {
   assertAcceptsSubmission,
+  createSubmissionFinder,
   findSubmission,
   type Submission,
 } from '../policies/submissions';
@@ -19,8 +20,16 @@ import { hashText } from '../utils/tokens';
 import {
   assertMediaIsUploaded,
   validateSubmittedAnswers,
+  type UploadedMedia,
 } from './submittedAnswers';
 import { getTemplateVersion } from './templateVersions';
+
+const findSubmissionWithMedia = createSubmissionFinder<{
+  uploadedMedia: UploadedMedia | null;
+}>(
+  `(SELECT json_agg(json_build_array(m.id, m."questionId")) FROM media m
+    WHERE m."ownerResponseId" = r.id AND m."uploadState" = 'uploaded') AS "uploadedMedia"`,
+);
 
 /** One statement is atomic and takes one round trip; of concurrent submits, only the first matches the row. */
 const SUBMIT_STATEMENT = prepareStatement(`
@@ -81,7 +90,11 @@ export async function submitResponse(
 ): Promise<SubmitResponseResult> {
   const { responseId, tokenHash, user, isAnonymous, clientSubmittedAt } =
     request;
-  const submission = await findSubmission(context, responseId, tokenHash);
+  const submission = await findSubmissionWithMedia(
+    context,
+    responseId,
+    tokenHash,
+  );
   const { id } = submission;
   if (submission.status !== 'submitted') {
     assertAcceptsSubmission(submission);
@@ -96,7 +109,7 @@ export async function submitResponse(
   if (submission.status === 'submitted') {
     return getRepeatResult(submission, answersHash);
   }
-  await assertMediaIsUploaded(context, id, answers);
+  assertMediaIsUploaded(answers, submission.uploadedMedia);
 
   const submittedAt = context.clock.now().toISOString();
   const respondentName =

@@ -6,9 +6,9 @@ import {
   type AnswerError,
   type Question,
 } from '@inkfield/core';
-import type { AppContext } from '../context';
 import { ApiError } from '../errors';
-import { prepareStatement } from '../preparedStatements';
+
+export type UploadedMedia = [mediaId: string, questionId: string][];
 
 function createAnswersError(details: AnswerError[]): ApiError {
   return new ApiError('invalid_answers', 'Some answers need to be corrected.', {
@@ -54,25 +54,14 @@ export function validateSubmittedAnswers(
   return answers;
 }
 
-const LIST_UPLOADED_MEDIA_STATEMENT = prepareStatement(`
-  SELECT id, "questionId" FROM media WHERE "ownerResponseId" = $responseId AND "uploadState" = 'uploaded'`);
-
-/** Throws unless each media answer has its own file, uploaded for that question of `responseId`. */
-export async function assertMediaIsUploaded(
-  { database }: AppContext,
-  responseId: string,
+/** Throws unless each media answer has its own file among `uploadedMedia`, uploaded for that question. */
+export function assertMediaIsUploaded(
   answers: readonly Answer[],
-): Promise<void> {
+  uploadedMedia: UploadedMedia | null,
+): void {
   const mediaAnswers = answers.filter(answer => answer.mediaId);
-  if (mediaAnswers.length === 0) {
-    return;
-  }
-  const uploadedMedia = await database.queryPrepared<{
-    id: string;
-    questionId: string;
-  }>(LIST_UPLOADED_MEDIA_STATEMENT, { responseId });
   const questionIdByMediaId = new Map<string | undefined, string>(
-    uploadedMedia.map(media => [media.id, media.questionId]),
+    uploadedMedia,
   );
   const incompleteAnswers = mediaAnswers.filter(
     answer => !questionIdByMediaId.has(answer.mediaId),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import {
   QUESTION_RULES,
@@ -10,10 +10,6 @@ import {
 import sharp from 'sharp';
 import type { AppContext } from '../server/src/context';
 import { storeChunk } from '../server/src/media/chunkUpload';
-import {
-  withTemporaryDirectory,
-  type TemporaryFile,
-} from '../server/src/media/temporaryFiles';
 
 const WALL_COLORS = ['#C9D3DD', '#DCD3C2', '#B9CBBE', '#D8C6C0', '#AEB9C9'];
 const PHOTO_CAPTIONS = ['Pressure gauge', 'After refilling'];
@@ -83,15 +79,6 @@ async function createSampleFiles(
   );
 }
 
-async function writeTemporaryFile(
-  directory: string,
-  content: Buffer,
-): Promise<TemporaryFile> {
-  const filePath = path.join(directory, randomUUID());
-  await writeFile(filePath, content);
-  return { path: filePath, size: content.length };
-}
-
 /** Uploads drawn files for a media `question`, and returns their answers. `variant` selects the drawing. */
 export async function uploadSampleMedia(
   context: AppContext,
@@ -108,19 +95,16 @@ export async function uploadSampleMedia(
     kind,
     variant,
   )) {
-    const { id } = await withTemporaryDirectory(async directory =>
-      storeChunk(context, {
-        ...response,
-        id: randomUUID(),
-        questionId,
-        kind,
-        byteOffset: 0,
-        totalBytes: content.length,
-        directory,
-        file: await writeTemporaryFile(directory, content),
-        poster: poster && (await writeTemporaryFile(directory, poster)),
-      }),
-    );
+    const { id } = await storeChunk(context, {
+      ...response,
+      id: randomUUID(),
+      questionId,
+      kind,
+      byteOffset: 0,
+      totalBytes: content.length,
+      file: content,
+      poster,
+    });
     answers.push({ questionId, mediaId: id, textValue: caption });
   }
   return answers;

@@ -4,6 +4,7 @@ import { mkdir, mkdtemp, readdir, rm, utimes } from 'node:fs/promises';
 import { request } from 'node:http';
 import os from 'node:os';
 import path from 'node:path';
+import { MEGABYTE } from '@inkfield/core';
 import {
   deleteOrphanedObjectsJob,
   deleteTemporaryFilesJob,
@@ -18,12 +19,7 @@ import { DAY_MS } from '../../server/src/utils/time';
 import { startResponse } from '../../test/apiClient';
 import { startFakeServer } from '../../test/fakeServer';
 import { createMediaForm, listStoredKeys } from '../../test/mediaForm';
-import {
-  createPng,
-  getFixturePath,
-  postChunk,
-  uploadMedia,
-} from '../../test/mediaUpload';
+import { createPng, postChunk, uploadMedia } from '../../test/mediaUpload';
 import { waitUntil } from '../../test/waitUntil';
 
 let server;
@@ -50,9 +46,7 @@ const listKeys = (id = scope.ownerId) =>
   listStoredKeys(server.context.mediaStorage, id);
 const putObjects = keys =>
   Promise.all(
-    keys.map(key =>
-      server.context.mediaStorage.putFile(key, getFixturePath('photo.heic')),
-    ),
+    keys.map(key => server.context.mediaStorage.putFile(key, photo.content)),
   );
 const submitPhoto = () =>
   form.response.client.post(`/responses/${scope.responseId}/submit`, {
@@ -181,9 +175,11 @@ describe('temporary files', () => {
   });
 
   test('accepted and refused uploads leave no file', async () => {
-    await uploadMedia(form.response, form.buildMedia('photo', photo.content));
+    // A request of this size is streamed to disk.
+    const content = Buffer.concat([photo.content, Buffer.alloc(2 * MEGABYTE)]);
+    await uploadMedia(form.response, form.buildMedia('photo', content));
     expect(
-      (await postChunk(form.response, form.buildMedia('video', photo.content)))
+      (await postChunk(form.response, form.buildMedia('video', content)))
         .status,
     ).toBe(422);
     expect(await readdir(directory)).toEqual([]);

@@ -48,12 +48,19 @@ describe.each(STORES)('the $name store', ({ startStore }) => {
   afterAll(() => store?.dispose());
 
   const putObjects = (names, content: Buffer | string = 'content') =>
+    Promise.all(
+      names.map(name =>
+        storage.putFile(`${prefix}/${name}`, Buffer.from(content)),
+      ),
+    );
+  const putTemporaryFile = (name, content) =>
     withTemporaryDirectory(async directory => {
-      const filePath = path.join(directory, 'file');
-      await writeFile(filePath, content);
-      await Promise.all(
-        names.map(name => storage.putFile(`${prefix}/${name}`, filePath)),
-      );
+      const file = {
+        path: path.join(directory, 'file'),
+        byteLength: content.length,
+      };
+      await writeFile(file.path, content);
+      await storage.putFile(`${prefix}/${name}`, file);
     });
   const readObject = async (name, range?) =>
     buffer(await storage.readObject(`${prefix}/${name}`, range));
@@ -63,11 +70,13 @@ describe.each(STORES)('the $name store', ({ startStore }) => {
     );
 
   test.each([1, LIMITS.uploadChunkBytes, 3 * LIMITS.uploadChunkBytes + 1])(
-    'returns the %i bytes that were stored',
+    'returns the %i bytes that were stored from memory or from disk',
     async byteCount => {
       const content = randomBytes(byteCount);
       await putObjects(['a/b/file'], content);
+      await putTemporaryFile('a/c/file', content);
       expect(content.equals(await readObject('a/b/file'))).toBe(true);
+      expect(content.equals(await readObject('a/c/file'))).toBe(true);
     },
   );
 
@@ -121,7 +130,7 @@ describe.each(STORES)('the $name store', ({ startStore }) => {
     for (const runOperation of [
       () => storage.assertAvailable(),
       () => putObjects(['file']),
-      () => putObjects(['file'], Buffer.alloc(LIMITS.uploadChunkBytes + 1)),
+      () => putTemporaryFile('file', Buffer.alloc(LIMITS.uploadChunkBytes + 1)),
       () => readObject('file'),
       () => listNames(),
       () => storage.deleteObjects([`${prefix}/file`]),

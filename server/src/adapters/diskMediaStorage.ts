@@ -9,9 +9,11 @@ import {
   rename,
   rm,
   stat,
+  writeFile,
 } from 'node:fs/promises';
 import path from 'node:path';
 import { LRUCache } from 'lru-cache';
+import type { FileContent } from '../media/fileContent';
 import { ignoreErrorCodes } from '../utils/systemErrors';
 import {
   ObjectNotFoundError,
@@ -26,6 +28,18 @@ async function syncPath(entryPath: string, flags: 'r' | 'r+'): Promise<void> {
     await handle.sync();
   } finally {
     await handle.close();
+  }
+}
+
+async function writeDurableFile(
+  filePath: string,
+  content: FileContent,
+): Promise<void> {
+  if ('path' in content) {
+    await copyFile(content.path, filePath, constants.COPYFILE_FICLONE);
+    await syncPath(filePath, 'r+');
+  } else {
+    await writeFile(filePath, content, { flush: true });
   }
 }
 
@@ -47,12 +61,11 @@ export function createDiskMediaStorage(rootDirectory: string): MediaStorage {
     }
   }
 
-  async function writeObject(key: string, filePath: string): Promise<void> {
+  async function writeObject(key: string, content: FileContent): Promise<void> {
     const temporaryPath = resolveKey(`${key}.${randomUUID()}.tmp`);
     await mkdir(path.dirname(temporaryPath), { recursive: true });
     try {
-      await copyFile(filePath, temporaryPath, constants.COPYFILE_FICLONE);
-      await syncPath(temporaryPath, 'r+');
+      await writeDurableFile(temporaryPath, content);
       await rename(temporaryPath, resolveKey(key));
     } catch (error) {
       await rm(temporaryPath, { force: true });
@@ -81,8 +94,8 @@ export function createDiskMediaStorage(rootDirectory: string): MediaStorage {
   }
 
   return {
-    putFile: (key, filePath) =>
-      writeObject(key, filePath).catch(throwUnavailableError),
+    putFile: (key, content) =>
+      writeObject(key, content).catch(throwUnavailableError),
     async readObject(key, range) {
       const handle = await ignoreErrorCodes(
         ['ENOENT'],

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { createUnavailableError } from '../errors';
+import type { FileContent } from '../media/fileContent';
 
 /** Inclusive byte offsets. */
 export interface ByteRange {
@@ -30,7 +31,7 @@ export function throwUnavailableError(error: unknown): never {
  */
 export interface MediaStorage {
   /** Resolves once the object is durable. Readers never see a partial object. */
-  putFile(key: string, filePath: string): Promise<void>;
+  putFile(key: string, content: FileContent): Promise<void>;
   /** Rejects with `ObjectNotFoundError` if `key` does not exist. */
   readObject(key: string, range?: ByteRange): Promise<Readable>;
   listObjects(): AsyncIterable<StoredObject>;

@@ -1,4 +1,3 @@
-import { open } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import {
   DeleteObjectCommand,
@@ -11,6 +10,11 @@ import {
 } from '@aws-sdk/client-s3';
 import { LIMITS } from '@inkfield/core';
 import { createUnavailableError } from '../errors';
+import {
+  readContent,
+  streamContent,
+  type FileContent,
+} from '../media/fileContent';
 import {
   ObjectNotFoundError,
   throwUnavailableError,
@@ -61,20 +65,21 @@ export function createS3MediaStorage(options: S3Options): MediaStorage {
   const Bucket = options.bucket;
 
   /** A single PUT takes up to 5 GB, and leaves nothing behind when it is interrupted. */
-  async function writeObject(Key: string, filePath: string): Promise<void> {
-    const handle = await open(filePath);
+  async function writeObject(Key: string, content: FileContent): Promise<void> {
+    const ContentLength = content.byteLength;
+    // The SDK retries a buffer but not a stream, which a video needs to keep memory flat.
+    const Body =
+      ContentLength <= LIMITS.uploadChunkBytes
+        ? await readContent(content)
+        : streamContent(content);
     try {
-      const { size } = await handle.stat();
-      // The SDK retries a buffer but not a stream, which a video needs to keep memory flat.
-      const Body =
-        size <= LIMITS.uploadChunkBytes
-          ? await handle.readFile()
-          : handle.createReadStream();
       await client.send(
-        new PutObjectCommand({ Bucket, Key, Body, ContentLength: size }),
+        new PutObjectCommand({ Bucket, Key, Body, ContentLength }),
       );
     } finally {
-      await handle.close();
+      if (Body instanceof Readable) {
+        Body.destroy();
+      }
     }
   }
 
@@ -114,8 +119,8 @@ export function createS3MediaStorage(options: S3Options): MediaStorage {
   }
 
   return {
-    putFile: (key, filePath) =>
-      writeObject(key, filePath).catch(throwUnavailableError),
+    putFile: (key, content) =>
+      writeObject(key, content).catch(throwUnavailableError),
     async readObject(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
       const { Body } = await client

@@ -1,4 +1,4 @@
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import {
@@ -8,16 +8,20 @@ import {
 import type { AppContext } from '../context';
 import { createUnavailableError } from '../errors';
 import type { Upload } from '../policies/media';
-import { processMedia } from './processing';
+import type { ProcessedMedia } from '../workers/media/types';
+import {
+  streamContent,
+  type FileContent,
+  type TemporaryFile,
+} from './fileContent';
+import { convertImage, convertVideo } from './processing';
 import { generateMediaKey } from './storageKeys';
-import type { TemporaryFile } from './temporaryFiles';
+import { withTemporaryDirectory } from './temporaryFiles';
 import type { MediaState } from './uploadState';
 
 export interface ChunkFiles {
-  /** The temporary directory that holds `file` and `poster`. */
-  directory: string;
-  file: TemporaryFile;
-  poster?: TemporaryFile;
+  file: FileContent;
+  poster?: FileContent;
 }
 
 export function listObjectKeys({
@@ -42,45 +46,36 @@ export async function discardObjects(
 
 async function assembleFile(
   mediaStorage: MediaStorage,
-  { id, chunkKeys }: MediaState,
-  { directory, file }: ChunkFiles,
-): Promise<string> {
-  if (chunkKeys.length === 0) {
-    return file.path;
-  }
+  { id, chunkKeys, totalBytes }: MediaState,
+  lastChunk: FileContent,
+  directory: string,
+): Promise<TemporaryFile> {
   const outputPath = path.join(directory, id);
   await pipeline(async function* () {
     for (const key of chunkKeys) {
       yield* await mediaStorage.readObject(key);
     }
-    yield* createReadStream(file.path);
+    yield* streamContent(lastChunk);
   }, createWriteStream(outputPath)).catch((error: unknown) => {
     // A store can also fail in the middle of a stream.
     throw error instanceof ObjectNotFoundError
       ? error
       : createUnavailableError(error);
   });
-  return outputPath;
+  return { path: outputPath, byteLength: totalBytes };
 }
 
-async function writeProcessedFile(
+async function storeProcessedMedia(
   context: AppContext,
   { scope, state }: Upload,
-  files: ChunkFiles,
+  { file, thumbnail }: ProcessedMedia,
 ): Promise<MediaState> {
   const { mediaStorage } = context;
-  const inputPath = await assembleFile(mediaStorage, state, files);
-  const { file, thumbnail } = await processMedia(
-    context,
-    state.kind,
-    { path: inputPath, size: state.totalBytes },
-    files.poster?.path,
-  );
   const fileKey = generateMediaKey(scope, state.id, file.extension);
   const thumbnailKey = generateMediaKey(scope, state.id, 'thumbnail.jpg');
   const results = await Promise.allSettled([
-    mediaStorage.putFile(fileKey, file.path),
-    thumbnail && mediaStorage.putFile(thumbnailKey, thumbnail.path),
+    mediaStorage.putFile(fileKey, file.content),
+    thumbnail && mediaStorage.putFile(thumbnailKey, thumbnail),
   ]);
   const failure = results.find(result => result.status === 'rejected');
   if (failure) {
@@ -92,15 +87,43 @@ async function writeProcessedFile(
     uploadState: 'uploaded',
     receivedBytes: state.totalBytes,
     chunkKeys: [],
-    bytes: file.size,
+    bytes: file.content.byteLength,
     mimeType: file.mimeType,
     width: file.width,
     height: file.height,
     durationSec: file.durationSec,
     fileKey,
     thumbnailKey: thumbnail && thumbnailKey,
-    thumbnailBytes: thumbnail && thumbnail.size,
+    thumbnailBytes: thumbnail && thumbnail.byteLength,
   };
+}
+
+async function writeProcessedFile(
+  context: AppContext,
+  upload: Upload,
+  { file, poster }: ChunkFiles,
+): Promise<MediaState> {
+  const { state } = upload;
+  const { kind } = state;
+  if (kind !== 'video' && state.chunkKeys.length === 0) {
+    return storeProcessedMedia(
+      context,
+      upload,
+      await convertImage(context, file, kind),
+    );
+  }
+  return withTemporaryDirectory(async directory => {
+    const input = await assembleFile(
+      context.mediaStorage,
+      state,
+      file,
+      directory,
+    );
+    const media = await (kind === 'video'
+      ? convertVideo(context, input, poster)
+      : convertImage(context, input, kind));
+    return storeProcessedMedia(context, upload, media);
+  });
 }
 
 /**
@@ -113,12 +136,12 @@ export async function writeChunk(
   files: ChunkFiles,
 ): Promise<MediaState> {
   const { scope, state } = upload;
-  const receivedBytes = state.receivedBytes + files.file.size;
+  const receivedBytes = state.receivedBytes + files.file.byteLength;
   if (receivedBytes === state.totalBytes) {
     return writeProcessedFile(context, upload, files);
   }
   const chunkKey = generateMediaKey(scope, state.id, 'chunk');
-  await context.mediaStorage.putFile(chunkKey, files.file.path);
+  await context.mediaStorage.putFile(chunkKey, files.file);
   return {
     ...state,
     uploadState: 'pending',

@@ -41,7 +41,7 @@ function getUploadStatus({
 }
 
 function isReceived({ state }: Upload, { byteOffset, file }: Chunk): boolean {
-  return byteOffset + file.size <= state.receivedBytes;
+  return byteOffset + file.byteLength <= state.receivedBytes;
 }
 
 function createOffsetError(receivedBytes: number): ApiError {
@@ -58,7 +58,7 @@ function assertIsNextChunk(
   if (byteOffset !== state.receivedBytes) {
     throw createOffsetError(state.receivedBytes);
   }
-  const isLastChunk = byteOffset + file.size === state.totalBytes;
+  const isLastChunk = byteOffset + file.byteLength === state.totalBytes;
   if (!isLastChunk && state.chunkKeys.length + 1 >= MAX_CHUNK_COUNT) {
     throw createFieldError(
       'file',
@@ -144,7 +144,7 @@ export async function storeChunk(
       throw new InvalidMediaError('This file is empty.');
     }
     assertMediaBytes(kind, totalBytes);
-    if (file.size === 0 || byteOffset + file.size > totalBytes) {
+    if (file.byteLength === 0 || byteOffset + file.byteLength > totalBytes) {
       throw createFieldError(
         'file',
         'file must have at least one byte, and must end within totalBytes.',

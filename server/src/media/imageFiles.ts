@@ -1,9 +1,7 @@
-import { writeFile } from 'node:fs/promises';
 import { LIMITS, type Size } from '@inkfield/core';
 import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
 import type { ProcessedFile } from '../workers/media/types';
 import { stripJpegMetadata } from './jpegSegments';
-import type { TemporaryFile } from './temporaryFiles';
 
 // No image is read twice, and concurrent requests provide the parallelism.
 sharp.cache(false);
@@ -53,15 +51,6 @@ export function scaleImage(
     .flatten({ background: 'white' });
 }
 
-/** sharp encodes to memory, so that a full disk is a system error and not a decoding error. */
-export async function writeOutput(
-  path: string,
-  content: Buffer,
-): Promise<TemporaryFile> {
-  await writeFile(path, content);
-  return { path, size: content.length };
-}
-
 export function encodeThumbnail(
   image: Sharp,
   longSidePx = THUMBNAIL_LONG_SIDE_PX,
@@ -69,17 +58,6 @@ export function encodeThumbnail(
   return scaleImage(image, longSidePx, 'linear')
     .jpeg({ quality: 78, optimiseCoding: false })
     .toBuffer();
-}
-
-export async function writeThumbnail(
-  image: Sharp,
-  inputPath: string,
-  longSidePx?: number,
-): Promise<TemporaryFile> {
-  return writeOutput(
-    `${inputPath}.thumbnail`,
-    await encodeThumbnail(image, longSidePx),
-  );
 }
 
 /** Returns the JPEG in `input` if it can be stored without a second encoding, which costs time and quality. */
@@ -99,18 +77,15 @@ export async function reuseJpeg(input: Buffer): Promise<EncodedImage | null> {
   return isReusable ? { ...jpeg, width, height, format } : null;
 }
 
-/** Writes `image`, unless it equals the `input` at `inputPath`. */
-export async function writeImageFile(
-  { content, width, height, format }: EncodedImage,
-  input: Buffer,
-  inputPath: string,
-): Promise<ProcessedFile> {
-  const file = content.equals(input)
-    ? { path: inputPath, size: input.length }
-    : await writeOutput(`${inputPath}.processed`, content);
+export function describeImage({
+  content,
+  width,
+  height,
+  format,
+}: EncodedImage): ProcessedFile {
   const fileType =
     format === 'png'
       ? { mimeType: 'image/png', extension: 'png' }
       : { mimeType: 'image/jpeg', extension: 'jpg' };
-  return { ...file, ...fileType, width, height, durationSec: null };
+  return { content, ...fileType, width, height, durationSec: null };
 }

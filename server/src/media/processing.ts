@@ -1,16 +1,19 @@
-import { readFile } from 'node:fs/promises';
 import { InvalidMediaError, LIMITS, type MediaKind } from '@inkfield/core';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
 import type { ProcessedMedia, TaskResult } from '../workers/media/types';
 import {
+  readContent,
+  type FileContent,
+  type TemporaryFile,
+} from './fileContent';
+import {
   createDecoder,
+  describeImage,
+  encodeThumbnail,
   reuseJpeg,
-  writeImageFile,
-  writeThumbnail,
   type EncodedImage,
 } from './imageFiles';
-import type { TemporaryFile } from './temporaryFiles';
 
 function unwrapOutput<Output>(result: TaskResult<Output>): Output {
   if ('refusalMessage' in result) {
@@ -24,13 +27,13 @@ function unwrapOutput<Output>(result: TaskResult<Output>): Output {
  * first pixel, and can detect later damage only at restart markers. A file that has them is
  * decoded whole, which also gives its thumbnail.
  */
-async function verifyBaselineJpeg(
-  { content, hasRestartMarkers }: EncodedImage,
-  inputPath: string,
-): Promise<TemporaryFile | null> {
+async function verifyBaselineJpeg({
+  content,
+  hasRestartMarkers,
+}: EncodedImage): Promise<Buffer | null> {
   const decoder = createDecoder(content);
   if (hasRestartMarkers) {
-    return writeThumbnail(decoder, inputPath);
+    return encodeThumbnail(decoder);
   }
   await decoder
     .extract({ left: 0, top: 0, width: 1, height: 1 })
@@ -43,20 +46,19 @@ async function verifyBaselineJpeg(
  * What the apps send, a baseline JPEG within the photo size, decodes in bounded time. It is handled on
  * this process's thread pool, so that it never waits behind a video or PDF. Returns null for any other file.
  */
-async function processBaselineJpeg({
-  path,
-  size,
-}: TemporaryFile): Promise<ProcessedMedia | null> {
-  if (size > LIMITS.uploadChunkBytes) {
+async function processBaselineJpeg(
+  input: FileContent,
+): Promise<ProcessedMedia | null> {
+  if (input.byteLength > LIMITS.uploadChunkBytes) {
     return null;
   }
-  const input = await readFile(path);
+  const content = await readContent(input);
   try {
-    const image = await reuseJpeg(input);
+    const image = await reuseJpeg(content);
     return image?.format === 'baselineJpeg'
       ? {
-          thumbnail: await verifyBaselineJpeg(image, path),
-          file: await writeImageFile(image, input, path),
+          file: describeImage(image),
+          thumbnail: await verifyBaselineJpeg(image),
         }
       : null;
   } catch {
@@ -66,44 +68,45 @@ async function processBaselineJpeg({
 }
 
 /** Checks and converts `input`, or throws `InvalidMediaError`. */
-export async function processMedia(
+export async function convertImage(
   { workerPool }: AppContext,
+  input: FileContent,
   kind: MediaKind,
-  input: TemporaryFile,
-  posterPath?: string,
 ): Promise<ProcessedMedia> {
-  const inputPath = input.path;
-  if (kind !== 'video') {
-    return (
-      (await processBaselineJpeg(input)) ??
-      unwrapOutput(
-        await workerPool.runTask('processImage', { inputPath, kind }),
-      )
-    );
-  }
+  return (
+    (await processBaselineJpeg(input)) ??
+    unwrapOutput(await workerPool.runTask('processImage', { input, kind }))
+  );
+}
+
+/** Checks `input` and remuxes it into the same directory, or throws `InvalidMediaError`. */
+export async function convertVideo(
+  { workerPool }: AppContext,
+  input: TemporaryFile,
+  poster?: FileContent,
+): Promise<ProcessedMedia> {
   const file = unwrapOutput(
-    await workerPool.runTask('processVideo', inputPath),
+    await workerPool.runTask('processVideo', input.path),
   );
   // The video is the answer, so an unreadable poster is dropped and not refused.
-  const poster =
-    posterPath && (await workerPool.runTask('processPoster', posterPath));
+  const result = poster && (await workerPool.runTask('processPoster', poster));
   return {
     file,
-    thumbnail: poster && 'output' in poster ? poster.output : null,
+    thumbnail: result && 'output' in result ? result.output : null,
   };
 }
 
-/** Writes the image at `inputPath` as a PNG of bounded size in the same directory, and returns its path. */
+/** Returns `input` as a PNG of bounded size. */
 export async function convertLogo(
   { workerPool }: AppContext,
-  inputPath: string,
-): Promise<string> {
-  const result = await workerPool.runTask('processLogo', inputPath);
+  input: FileContent,
+): Promise<Buffer> {
+  const result = await workerPool.runTask('processLogo', input);
   if ('refusalMessage' in result) {
     const message = result.refusalMessage;
     throw new ApiError('invalid_media', message, {
       details: [{ field: 'file', message }],
     });
   }
-  return result.output.path;
+  return result.output;
 }

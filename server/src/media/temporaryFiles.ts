@@ -8,11 +8,6 @@ import { HOUR_MS } from '../utils/time';
 const DIRECTORY_PREFIX = 'inkfield-request-';
 const MAX_DIRECTORY_AGE_MS = 6 * HOUR_MS;
 
-export interface TemporaryFile {
-  path: string;
-  size: number;
-}
-
 /** Calls `run` with a new directory, and removes it afterwards. An I/O error, such as a full disk, becomes `unavailable`. */
 export async function withTemporaryDirectory<Result>(
   run: (directory: string) => Promise<Result>,

@@ -1,13 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import { formatBytes } from '@inkfield/core';
+import { formatBytes, MEGABYTE } from '@inkfield/core';
 import type { Request, Response } from 'express';
-import multer, { diskStorage, MulterError } from 'multer';
+import multer, { diskStorage, memoryStorage, MulterError } from 'multer';
 import { ApiError, createFieldError, createUnavailableError } from '../errors';
-import type { TemporaryFile } from '../media/temporaryFiles';
+import type { FileContent } from '../media/fileContent';
+import { withTemporaryDirectory } from '../media/temporaryFiles';
 import { isSystemError } from '../utils/systemErrors';
 
+/** Holds a typical photo. A larger request is streamed to disk, so that slow uploads keep memory flat. */
+const MAX_BUFFERED_REQUEST_BYTES = MEGABYTE;
+
+type ReceivedFiles = Partial<Record<string, FileContent>>;
+
 interface MultipartOptions {
-  directory: string;
   /** The file fields; each takes one file. */
   fieldNames: readonly string[];
   maxFileBytes: number;
@@ -33,17 +37,19 @@ function convertMultipartError(error: unknown, maxFileBytes: number): ApiError {
   });
 }
 
-/** Streams the files of a multipart request into `directory`, and its text fields into `request.body`. */
-export async function receiveFiles(
+/** Writes the files to `directory`, or without one to memory. */
+async function receiveFiles(
   request: Request,
   response: Response,
-  { directory, fieldNames, maxFileBytes }: MultipartOptions,
-): Promise<Partial<Record<string, TemporaryFile>>> {
+  { fieldNames, maxFileBytes }: MultipartOptions,
+  directory?: string,
+): Promise<ReceivedFiles> {
   const parseBody = multer({
-    storage: diskStorage({
-      destination: (_request, _file, callback) => callback(null, directory),
-      filename: (_request, _file, callback) => callback(null, randomUUID()),
-    }),
+    storage: directory
+      ? diskStorage({
+          destination: (_request, _file, callback) => callback(null, directory),
+        })
+      : memoryStorage(),
     limits: {
       fileSize: maxFileBytes,
       fields: 16,
@@ -68,5 +74,26 @@ export async function receiveFiles(
       'The request body must be multipart/form-data.',
     );
   }
-  return Object.fromEntries(fieldNames.map(name => [name, files[name]?.[0]]));
+  return Object.fromEntries(
+    Object.values(files)
+      .flat()
+      .map(({ fieldname, path, size, buffer }) => [
+        fieldname,
+        directory ? { path, byteLength: size } : buffer,
+      ]),
+  );
+}
+
+/** Calls `run` with the files of a multipart request, whose text fields are then in `request.body`. */
+export function withReceivedFiles<Result>(
+  request: Request,
+  response: Response,
+  options: MultipartOptions,
+  run: (files: ReceivedFiles) => Promise<Result>,
+): Promise<Result> {
+  const receiveAndRun = (directory?: string): Promise<Result> =>
+    receiveFiles(request, response, options, directory).then(run);
+  return Number(request.get('Content-Length')) <= MAX_BUFFERED_REQUEST_BYTES
+    ? receiveAndRun()
+    : withTemporaryDirectory(receiveAndRun);
 }

@@ -2,9 +2,8 @@ import { LIMITS } from '@inkfield/core';
 import type { Router } from 'express';
 import type { AppContext } from '../context';
 import { createFieldError } from '../errors';
-import { withTemporaryDirectory } from '../media/temporaryFiles';
 import { requireUser } from '../middleware/authentication';
-import { receiveFiles } from '../middleware/multipart';
+import { withReceivedFiles } from '../middleware/multipart';
 import { assertHasBranding } from '../policies/branding';
 import { serializeUser } from '../serializers/user';
 import { readLogo, removeLogo, replaceLogo } from '../services/logos';
@@ -13,17 +12,17 @@ export function addLogoRoutes(router: Router, context: AppContext): void {
   router.put('/account/logo', async (request, response) => {
     const owner = await requireUser(context, request);
     assertHasBranding(context, owner);
-    const user = await withTemporaryDirectory(async directory => {
-      const { file } = await receiveFiles(request, response, {
-        directory,
-        fieldNames: ['file'],
-        maxFileBytes: LIMITS.logoBytes,
-      });
-      if (!file) {
-        throw createFieldError('file', 'Choose an image for the logo.');
-      }
-      return replaceLogo(context, owner, file.path);
-    });
+    const user = await withReceivedFiles(
+      request,
+      response,
+      { fieldNames: ['file'], maxFileBytes: LIMITS.logoBytes },
+      ({ file }) => {
+        if (!file) {
+          throw createFieldError('file', 'Choose an image for the logo.');
+        }
+        return replaceLogo(context, owner, file);
+      },
+    );
     response.json(serializeUser(context, user));
   });
 

@@ -10,13 +10,12 @@ import type { AppContext } from '../context';
 import { createFieldError } from '../errors';
 import { storeChunk } from '../media/chunkUpload';
 import { sendMedia } from '../media/sendMedia';
-import { withTemporaryDirectory } from '../media/temporaryFiles';
 import {
   findOptionalUser,
   requireResponseTokenHash,
   requireUser,
 } from '../middleware/authentication';
-import { receiveFiles } from '../middleware/multipart';
+import { withReceivedFiles } from '../middleware/multipart';
 import { parseInput } from '../middleware/validation';
 import { findReadableMedia } from '../policies/media';
 import { hasValidSignature } from '../services/signedUrls';
@@ -38,26 +37,25 @@ export function addMediaRoutes(router: Router, context: AppContext): void {
   router.post('/media', async (request, response) => {
     await findOptionalUser(context, request);
     const tokenHash = requireResponseTokenHash(request);
-    const uploadStatus = await withTemporaryDirectory(async directory => {
-      const { file, poster } = await receiveFiles(request, response, {
-        directory,
-        fieldNames: ['file', 'poster'],
-        maxFileBytes: LIMITS.uploadChunkBytes,
-      });
-      const body = parseInput(chunkSchema, request.body);
-      if (!file) {
-        throw createFieldError('file', 'file is a required field.');
-      }
-      return storeChunk(context, {
-        ...body,
-        byteOffset: Number(body.byteOffset),
-        totalBytes: Number(body.totalBytes),
-        tokenHash,
-        directory,
-        file,
-        poster,
-      });
-    });
+    const uploadStatus = await withReceivedFiles(
+      request,
+      response,
+      { fieldNames: ['file', 'poster'], maxFileBytes: LIMITS.uploadChunkBytes },
+      ({ file, poster }) => {
+        const body = parseInput(chunkSchema, request.body);
+        if (!file) {
+          throw createFieldError('file', 'file is a required field.');
+        }
+        return storeChunk(context, {
+          ...body,
+          byteOffset: Number(body.byteOffset),
+          totalBytes: Number(body.totalBytes),
+          tokenHash,
+          file,
+          poster,
+        });
+      },
+    );
     response.json(uploadStatus);
   });
 

@@ -5,6 +5,7 @@ import { ObjectNotFoundError } from '../adapters/mediaStorage';
 import type { AppContext } from '../context';
 import { createNotFoundError } from '../errors';
 import { discardObjects } from '../media/chunkStorage';
+import type { FileContent } from '../media/fileContent';
 import { convertLogo } from '../media/processing';
 import { getLogoKey } from '../media/storageKeys';
 import type { UserRow } from '../models/User';
@@ -36,12 +37,12 @@ async function setLogoId(
 export async function replaceLogo(
   context: AppContext,
   owner: UserRow,
-  imagePath: string,
+  image: FileContent,
 ): Promise<UserRow> {
   const logoId = randomUUID();
   await context.mediaStorage.putFile(
     getLogoKey(owner.id, logoId),
-    await convertLogo(context, imagePath),
+    await convertLogo(context, image),
   );
   return setLogoId(context, owner, logoId);
 }

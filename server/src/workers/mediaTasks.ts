@@ -4,7 +4,7 @@ import {
   UNREADABLE_VIDEO_MESSAGE,
   type MediaKind,
 } from '@inkfield/core';
-import type { TemporaryFile } from '../media/temporaryFiles';
+import { readContent, type FileContent } from '../media/fileContent';
 import { isSystemError } from '../utils/systemErrors';
 import type { ProcessedFile, ProcessedMedia, TaskResult } from './media/types';
 
@@ -26,38 +26,38 @@ async function catchRefusal<Output>(
   }
 }
 
-// Each task writes next to its input, and imports its libraries on first use to keep a worker small.
+// Each task imports its libraries on first use to keep a worker small.
 
 export async function processImage({
-  inputPath,
+  input,
   kind,
 }: {
-  inputPath: string;
+  input: FileContent;
   kind: MediaKind;
 }): Promise<TaskResult<ProcessedMedia>> {
   const images = await import('./media/images');
   return catchRefusal(
-    images.processImage(inputPath, kind),
+    images.processImage(await readContent(input), kind),
     UNREADABLE_PHOTO_MESSAGE,
   );
 }
 
 export async function processPoster(
-  inputPath: string,
-): Promise<TaskResult<TemporaryFile>> {
+  input: FileContent,
+): Promise<TaskResult<Buffer>> {
   const images = await import('./media/images');
   return catchRefusal(
-    images.processPoster(inputPath),
+    images.processPoster(await readContent(input)),
     UNREADABLE_PHOTO_MESSAGE,
   );
 }
 
 export async function processLogo(
-  inputPath: string,
-): Promise<TaskResult<TemporaryFile>> {
+  input: FileContent,
+): Promise<TaskResult<Buffer>> {
   const images = await import('./media/images');
   return catchRefusal(
-    images.processLogo(inputPath),
+    images.processLogo(await readContent(input)),
     'This file is damaged or is not an image. Choose a PNG, JPEG, WebP or HEIC image.',
   );
 }

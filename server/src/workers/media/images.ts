@@ -1,15 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { LIMITS, type MediaKind, type Size } from '@inkfield/core';
 import {
   createDecoder,
+  describeImage,
+  encodeThumbnail,
   reuseJpeg,
   scaleImage,
-  writeImageFile,
-  writeOutput,
-  writeThumbnail,
   type EncodedImage,
 } from '../../media/imageFiles';
-import type { TemporaryFile } from '../../media/temporaryFiles';
 import { openImage } from './imageDecoding';
 import type { ProcessedMedia } from './types';
 
@@ -33,32 +30,26 @@ async function encodeImage(
   return { content: data, width: info.width, height: info.height, format };
 }
 
-/** Writes an upright JPEG or PNG within the photo size and without metadata, and its thumbnail. */
+/** Returns an upright JPEG or PNG within the photo size and without metadata, and its thumbnail. */
 export async function processImage(
-  inputPath: string,
+  input: Buffer,
   kind: MediaKind,
 ): Promise<ProcessedMedia> {
-  const input = await readFile(inputPath);
   const image = (await reuseJpeg(input)) ?? (await encodeImage(input, kind));
   return {
+    file: describeImage(image),
     // Decoding the thumbnail also proves that a reused JPEG is readable.
-    thumbnail: await writeThumbnail(createDecoder(image.content), inputPath),
-    file: await writeImageFile(image, input, inputPath),
+    thumbnail: await encodeThumbnail(createDecoder(image.content)),
   };
 }
 
-export async function processPoster(inputPath: string): Promise<TemporaryFile> {
-  const image = await openImage(await readFile(inputPath));
-  return writeThumbnail(image, inputPath, POSTER_LONG_SIDE_PX);
+export async function processPoster(input: Buffer): Promise<Buffer> {
+  return encodeThumbnail(await openImage(input), POSTER_LONG_SIDE_PX);
 }
 
-export async function processLogo(inputPath: string): Promise<TemporaryFile> {
-  const image = await openImage(await readFile(inputPath));
-  return writeOutput(
-    `${inputPath}.png`,
-    await image
-      .resize({ ...LOGO_SIZE, fit: 'inside', withoutEnlargement: true })
-      .png()
-      .toBuffer(),
-  );
+export async function processLogo(input: Buffer): Promise<Buffer> {
+  return (await openImage(input))
+    .resize({ ...LOGO_SIZE, fit: 'inside', withoutEnlargement: true })
+    .png()
+    .toBuffer();
 }

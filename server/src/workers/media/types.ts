@@ -1,7 +1,8 @@
 import type { Size } from '@inkfield/core';
-import type { TemporaryFile } from '../../media/temporaryFiles';
+import type { FileContent } from '../../media/fileContent';
 
-export interface ProcessedFile extends Size, TemporaryFile {
+export interface ProcessedFile extends Size {
+  content: FileContent;
   mimeType: string;
   /** Without the dot. */
   extension: string;
@@ -11,7 +12,7 @@ export interface ProcessedFile extends Size, TemporaryFile {
 export interface ProcessedMedia {
   file: ProcessedFile;
   /** A JPEG; null for a video without a readable poster, and for a photo that is reduced on request. */
-  thumbnail: TemporaryFile | null;
+  thumbnail: Buffer | null;
 }
 
 /** An error's class does not survive the process boundary, so a refusal is a result. */

@@ -99,8 +99,7 @@ async function remuxInput(
   await copyPackets(cursors, startTimeSec);
   await output.finalize();
   return {
-    path: outputPath,
-    size: (await stat(outputPath)).size,
+    content: { path: outputPath, byteLength: (await stat(outputPath)).size },
     mimeType: format.mimeType,
     extension: format.fileExtension.slice(1),
     width: await videoTrack.getDisplayWidth(),

@@ -43,7 +43,7 @@ const FONT_WEIGHT_DIRECTORIES = ['400Regular', '600SemiBold'];
 
 /** About 250 dots per inch at the widest that a photo is printed. */
 const IMAGE_LONG_SIDE_PX = 1280;
-/** Typst keeps every image decoded, so more images than this share the same number of pixels. */
+/** To bound the document's size, more images than this share the same number of pixels. */
 const MAX_FULL_SIZE_IMAGE_COUNT = 80;
 /** Reducing a photo takes longer than typesetting a page, so a document within these totals keeps its originals. */
 const MAX_UNCHANGED_IMAGE_COUNT = 8;
@@ -160,7 +160,7 @@ export async function compilePdf({
     return compiler.pdf(result);
   } finally {
     compiler.resetShadow();
-    // The cache saves parsing the template and fonts again, but also holds the decoded images.
+    // The cache saves parsing the template and fonts again, but also holds the images.
     compiler.evictCache(images.length <= MAX_CACHED_IMAGE_COUNT ? 1 : 0);
   }
 }

@@ -327,17 +327,21 @@ describe('videos', () => {
     },
   );
 
-  test('removes the location from a video and its poster', async () => {
-    const video = readFixture('hevc-gps.mov');
-    expect(video.includes(LOCATION)).toBe(true);
-    const { file, thumbnail } = await storeMedia(
-      'video',
-      video,
-      await createLocatedJpeg({}),
-    );
-    expect(file.includes(LOCATION)).toBe(false);
-    await expectNoLocation(thumbnail);
-  });
+  test.each([1920, 3840])(
+    'removes the location from a video, and reduces its poster of %i px',
+    async width => {
+      const video = readFixture('hevc-gps.mov');
+      expect(video.includes(LOCATION)).toBe(true);
+      const { file, thumbnail } = await storeMedia(
+        'video',
+        video,
+        await createLocatedJpeg({ width }),
+      );
+      expect(file.includes(LOCATION)).toBe(false);
+      await expectNoLocation(thumbnail);
+      expect((await sharp(thumbnail).metadata()).width).toBe(960);
+    },
+  );
 
   test('does not count audio padding as duration', async () => {
     const { row } = await storeMedia('video', readFixture('hevc-gps.mov'));

@@ -204,31 +204,44 @@ test('a HEIC photo and a video without a poster are both shown', async () => {
   expect(text).toContain('Video, 0:02');
 });
 
-test('a large set of photos is reduced to print size', async () => {
-  const question = buildQuestion('photo', { maxPhotoCount: 9 });
+async function renderPhotos(photos) {
+  const question = buildQuestion('photo', { maxPhotoCount: photos.length });
+  const questionId = question.id;
   const response = await startResponse(
     server,
     await publishTemplate(owner, buildTemplateInput([question])),
   );
   const answers = [];
-  for (let index = 0; index < 9; index++) {
-    const content = await createJpeg({
-      width: 2048,
-      height: 512,
-      color: `#${index}00`,
-    });
+  for (const content of photos) {
     const mediaId = await uploadMedia(response, {
-      questionId: question.id,
+      questionId,
       kind: 'photo',
       content,
     });
-    answers.push({ questionId: question.id, mediaId });
+    answers.push({ questionId, mediaId });
   }
   await response.client.post(`/responses/${response.id}/submit`, { answers });
+  return readPdf(await downloadPdf(response.id));
+}
 
-  expect(readPdf(await downloadPdf(response.id)).imageSizes).toEqual(
+test('a large set of photos is reduced to print size', async () => {
+  const photos = await Promise.all(
+    Array.from({ length: 9 }, (_, index) =>
+      createJpeg({ width: 2048, height: 512, color: `#${index}00` }),
+    ),
+  );
+  expect((await renderPhotos(photos)).imageSizes).toEqual(
     Array(9).fill({ width: 1280, height: 320 }),
   );
+});
+
+test('a JPEG that was accepted with invalid scan parameters is shown', async () => {
+  const photo = await createJpeg();
+  const spectralEndOffset = photo.indexOf(Buffer.of(0xff, 0xda)) + 12;
+  photo[spectralEndOffset] = 64;
+  expect((await renderPhotos([photo])).imageSizes).toEqual([
+    { width: 640, height: 480 },
+  ]);
 });
 
 test('the logo is in the PDF and the shared record only while the plan is premium', async () => {

@@ -8,6 +8,7 @@ sharp.cache(false);
 sharp.concurrency(1);
 
 export const THUMBNAIL_LONG_SIDE_PX = 400;
+const POSTER_LONG_SIDE_PX = 960;
 
 export interface EncodedImage extends Size {
   content: Buffer;
@@ -58,6 +59,10 @@ export function encodeThumbnail(
   return scaleImage(image, longSidePx, 'linear')
     .jpeg({ quality: 78, optimiseCoding: false })
     .toBuffer();
+}
+
+export function encodePoster(image: Sharp): Promise<Buffer> {
+  return encodeThumbnail(image, POSTER_LONG_SIDE_PX);
 }
 
 /** Returns the JPEG in `input` if it can be stored without a second encoding, which costs time and quality. */

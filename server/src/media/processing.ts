@@ -10,6 +10,7 @@ import {
 import {
   createDecoder,
   describeImage,
+  encodePoster,
   encodeThumbnail,
   reuseJpeg,
   type EncodedImage,
@@ -46,21 +47,17 @@ async function verifyBaselineJpeg({
  * What the apps send, a baseline JPEG within the photo size, decodes in bounded time. It is handled on
  * this process's thread pool, so that it never waits behind a video or PDF. Returns null for any other file.
  */
-async function processBaselineJpeg(
+async function convertBaselineJpeg<Output>(
   input: FileContent,
-): Promise<ProcessedMedia | null> {
+  convert: (image: EncodedImage) => Promise<Output>,
+): Promise<Output | null> {
   if (input.byteLength > LIMITS.uploadChunkBytes) {
     return null;
   }
   const content = await readContent(input);
   try {
     const image = await reuseJpeg(content);
-    return image?.format === 'baselineJpeg'
-      ? {
-          file: describeImage(image),
-          thumbnail: await verifyBaselineJpeg(image),
-        }
-      : null;
+    return image?.format === 'baselineJpeg' ? await convert(image) : null;
   } catch {
     // The worker meets the same error, and decides whether it refuses the file.
     return null;
@@ -74,25 +71,41 @@ export async function convertImage(
   kind: MediaKind,
 ): Promise<ProcessedMedia> {
   return (
-    (await processBaselineJpeg(input)) ??
+    (await convertBaselineJpeg(input, async image => ({
+      file: describeImage(image),
+      thumbnail: await verifyBaselineJpeg(image),
+    }))) ??
     unwrapOutput(await workerPool.runTask('processImage', { input, kind }))
   );
 }
 
+/** The video is the answer, so an unreadable poster is dropped and not refused. */
+async function convertPoster(
+  { workerPool }: AppContext,
+  input: FileContent,
+): Promise<Buffer | null> {
+  const poster = await convertBaselineJpeg(input, ({ content }) =>
+    encodePoster(createDecoder(content)),
+  );
+  if (poster) {
+    return poster;
+  }
+  const result = await workerPool.runTask('processPoster', input);
+  return 'output' in result ? result.output : null;
+}
+
 /** Checks `input` and remuxes it into the same directory, or throws `InvalidMediaError`. */
 export async function convertVideo(
-  { workerPool }: AppContext,
+  context: AppContext,
   input: TemporaryFile,
   poster?: FileContent,
 ): Promise<ProcessedMedia> {
   const file = unwrapOutput(
-    await workerPool.runTask('processVideo', input.path),
+    await context.workerPool.runTask('processVideo', input.path),
   );
-  // The video is the answer, so an unreadable poster is dropped and not refused.
-  const result = poster && (await workerPool.runTask('processPoster', poster));
   return {
     file,
-    thumbnail: result && 'output' in result ? result.output : null,
+    thumbnail: poster ? await convertPoster(context, poster) : null,
   };
 }
 

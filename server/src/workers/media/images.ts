@@ -2,6 +2,7 @@ import { LIMITS, type MediaKind, type Size } from '@inkfield/core';
 import {
   createDecoder,
   describeImage,
+  encodePoster,
   encodeThumbnail,
   reuseJpeg,
   scaleImage,
@@ -10,7 +11,6 @@ import {
 import { openImage } from './imageDecoding';
 import type { ProcessedMedia } from './types';
 
-const POSTER_LONG_SIDE_PX = 960;
 const LOGO_SIZE: Size = { width: 640, height: 320 };
 
 /** sharp converts to sRGB and writes no metadata. */
@@ -44,7 +44,7 @@ export async function processImage(
 }
 
 export async function processPoster(input: Buffer): Promise<Buffer> {
-  return encodeThumbnail(await openImage(input), POSTER_LONG_SIDE_PX);
+  return encodePoster(await openImage(input));
 }
 
 export async function processLogo(input: Buffer): Promise<Buffer> {

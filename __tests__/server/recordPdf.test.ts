@@ -244,14 +244,26 @@ test('a JPEG that was accepted with invalid scan parameters is shown', async () 
   ]);
 });
 
-test('the logo is in the PDF and the shared record only while the plan is premium', async () => {
-  const logoSize = { width: 300, height: 100 };
+async function uploadLogo(size) {
   await grantPremium(server, owner);
   await owner.client.putForm(
     '/account/logo',
-    { file: new File([await createPng(logoSize)], 'logo.png') },
+    { file: new File([await createPng(size)], 'logo.png') },
     { env: { FormData } },
   );
+}
+
+test('a PDF never shows the logo of an earlier document', async () => {
+  for (const width of [100, 200, 300]) {
+    const size = { width, height: width };
+    await uploadLogo(size);
+    expect(readPdf(await renderTexts(['Text'])).imageSizes).toEqual([size]);
+  }
+});
+
+test('the logo is in the PDF and the shared record only while the plan is premium', async () => {
+  const logoSize = { width: 300, height: 100 };
+  await uploadLogo(logoSize);
   const { data: link } = await owner.client.post(
     `/responses/${fullRecord.responseId}/secure-link`,
   );

@@ -7,7 +7,7 @@ import { withTemporaryDirectory } from '../media/temporaryFiles';
 import type { UserRow } from '../models/User';
 import { getBrandingLogoKey } from '../services/logos';
 import { mapConcurrently } from '../utils/streams';
-import type { ImageFile } from './compiler';
+import type { ImageFile } from './printImages';
 
 const CONCURRENT_READ_COUNT = 4;
 

@@ -15,21 +15,20 @@
   panel: rgb("#ECEFF4"),
 )
 
-#let has-image(name) = name in input.aspectRatios
+#let has-image(name) = name in input.images
 
 // Typst decodes every pixel of a raster image, but copies one that an SVG links to into the PDF as it is.
-// `name` is a UUID or "logo".
-#let link-image(name) = bytes(
+#let link-image(image-path) = bytes(
   "<svg xmlns='http://www.w3.org/2000/svg' width='1' height='1'>"
-    + "<image width='1' height='1' preserveAspectRatio='none' href='images/" + name + "'/></svg>",
+    + "<image width='1' height='1' preserveAspectRatio='none' href='" + image-path + "'/></svg>",
 )
 
 // Fits the image `name` within `max-height` and the width of its container.
 #let render-image(name, max-height: 60mm, alt: none, stroke: 0.5pt + colors.divider) = layout(container => {
-  let aspect-ratio = input.aspectRatios.at(name)
+  let (path: image-path, aspectRatio: aspect-ratio) = input.images.at(name)
   let width = calc.min(container.width, max-height * aspect-ratio)
   let size = (width: width, height: width / aspect-ratio)
-  block(stroke: stroke, outset: 0.25pt, image(link-image(name), format: "svg", fit: "stretch", alt: alt, ..size))
+  block(stroke: stroke, outset: 0.25pt, image(link-image(image-path), format: "svg", fit: "stretch", alt: alt, ..size))
 })
 
 // `facts` is an array of (label, value), shown side by side.

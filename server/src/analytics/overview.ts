@@ -1,6 +1,6 @@
-import type { Analytics, QuestionAnalytics } from '@inkfield/core';
+import type { Analytics } from '@inkfield/core';
 import type { AppContext } from '../context';
-import { listQuestionAnalytics } from './questionAnalytics';
+import { summarizeQuestions } from './questionAnalytics';
 import { countResponsesPerDay } from './responsesPerDay';
 import type { AnalyticsScope } from './scope';
 
@@ -11,19 +11,6 @@ async function countDrafts({ queryRows }: AnalyticsScope): Promise<number> {
     WHERE "templateId" = $templateId AND status IN ('draft', 'submitting', 'failed') AND "isViaLink"
       AND "startedAt" >= $startTime AND "startedAt" < $endTime`);
   return row?.count ?? 0;
-}
-
-async function summarizeFilterQuestion(
-  scope: AnalyticsScope,
-): Promise<QuestionAnalytics | undefined> {
-  const [filterQuestion] = await listQuestionAnalytics({
-    ...scope,
-    answerCondition: undefined,
-    histories: scope.histories.filter(
-      ({ question }) => question.id === scope.filter.filterQuestionId,
-    ),
-  });
-  return filterQuestion;
 }
 
 export async function getAnalytics(
@@ -39,16 +26,11 @@ export async function getAnalytics(
     title: scope.template.title,
     totalResponses,
     responsesPerDay,
-    questions: await listQuestionAnalytics(scope),
+    ...(await summarizeQuestions(scope)),
   };
   // The server has no answers of drafts, so an answer filter cannot apply to them.
   if (scope.answerCondition) {
-    return {
-      ...figures,
-      draftCount: null,
-      completionRate: null,
-      filterQuestion: await summarizeFilterQuestion(scope),
-    };
+    return { ...figures, draftCount: null, completionRate: null };
   }
   const draftCount = await countDrafts(scope);
   const startedCount = totalResponses + draftCount;

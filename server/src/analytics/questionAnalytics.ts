@@ -1,11 +1,17 @@
-import type { QuestionAnalytics } from '@inkfield/core';
-import { aggregateAnswers } from './answerAggregates';
+import type { Analytics, QuestionAnalytics } from '@inkfield/core';
+import { aggregateAnswers, type AnswerAggregate } from './answerAggregates';
 import { SUMMARIZERS } from './answerSummaries';
 import type { QuestionHistory } from './questionHistory';
-import { getScopeCondition, type AnalyticsScope } from './scope';
+import {
+  getMatchCondition,
+  getTimeCondition,
+  type AnalyticsScope,
+} from './scope';
 
 interface VersionCount {
   templateVersion: number;
+  /** Whether these responses match the answer filter. */
+  isMatch: boolean;
   responseCount: number;
   /** By question index, the responses in which a condition hid that question. */
   hiddenCounts: Record<number, number> | null;
@@ -16,19 +22,18 @@ function countResponsesByVersion(
 ): Promise<VersionCount[]> {
   return scope.queryRows(`
     WITH patterns AS (
-      SELECT "templateVersion", "hiddenQuestionIndexes", count(*) FROM responses
-      WHERE "templateId" = $templateId AND status = 'submitted'
-        AND ${getScopeCondition(scope, 'responses')}
-      GROUP BY 1, 2
+      SELECT "templateVersion", ${getMatchCondition(scope, 'id')} AS "isMatch", "hiddenQuestionIndexes", count(*)
+      FROM responses WHERE "templateId" = $templateId AND status = 'submitted' AND ${getTimeCondition(scope)}
+      GROUP BY 1, 2, 3
     ), totals AS (
-      SELECT "templateVersion", sum(count)::integer AS "responseCount" FROM patterns GROUP BY 1
+      SELECT "templateVersion", "isMatch", sum(count)::integer AS "responseCount" FROM patterns GROUP BY 1, 2
     ), hidden AS (
-      SELECT "templateVersion", json_object_agg("questionIndex", sum) AS "hiddenCounts" FROM (
-        SELECT "templateVersion", "questionIndex", sum(count)
-        FROM patterns, unnest("hiddenQuestionIndexes") "questionIndex" GROUP BY 1, 2
-      ) counts GROUP BY 1
+      SELECT "templateVersion", "isMatch", json_object_agg("questionIndex", sum) AS "hiddenCounts" FROM (
+        SELECT "templateVersion", "isMatch", "questionIndex", sum(count)
+        FROM patterns, unnest("hiddenQuestionIndexes") "questionIndex" GROUP BY 1, 2, 3
+      ) counts GROUP BY 1, 2
     )
-    SELECT * FROM totals LEFT JOIN hidden USING ("templateVersion")`);
+    SELECT * FROM totals LEFT JOIN hidden USING ("templateVersion", "isMatch")`);
 }
 
 function countExposure(
@@ -48,14 +53,14 @@ function countExposure(
   return exposure;
 }
 
-export async function listQuestionAnalytics(
+function listQuestionAnalytics(
   scope: AnalyticsScope,
-): Promise<QuestionAnalytics[]> {
-  const versionCounts = await countResponsesByVersion(scope);
-  const aggregates = await aggregateAnswers(scope);
+  versionCounts: readonly VersionCount[],
+  aggregates?: Map<string, AnswerAggregate>,
+): QuestionAnalytics[] {
   return scope.histories.map(history => {
     const { question, summaryKind, isRemoved, section } = history;
-    const aggregate = aggregates.get(question.id) ?? { answerCount: 0 };
+    const aggregate = aggregates?.get(question.id) ?? { answerCount: 0 };
     const { askedCount, notAskedCount } = countExposure(history, versionCounts);
     return {
       questionId: question.id,
@@ -73,4 +78,34 @@ export async function listQuestionAnalytics(
       notAskedCount,
     };
   });
+}
+
+/** The question of an answer filter is also summarized without that filter, so that its other bars remain. */
+export async function summarizeQuestions(
+  scope: AnalyticsScope,
+): Promise<Pick<Analytics, 'questions' | 'filterQuestion'>> {
+  const filterQuestionScope = {
+    ...scope,
+    answerCondition: undefined,
+    histories: scope.histories.filter(
+      ({ question }) => question.id === scope.filter.filterQuestionId,
+    ),
+  };
+  const versionCounts = await countResponsesByVersion(scope);
+  const [aggregates, filterQuestionAggregates] = await aggregateAnswers([
+    scope,
+    filterQuestionScope,
+  ]);
+  return {
+    questions: listQuestionAnalytics(
+      scope,
+      versionCounts.filter(count => count.isMatch),
+      aggregates,
+    ),
+    filterQuestion: listQuestionAnalytics(
+      filterQuestionScope,
+      versionCounts,
+      filterQuestionAggregates,
+    )[0],
+  };
 }

@@ -1,7 +1,7 @@
 import { addCalendarDays, type DayCount } from '@inkfield/core';
 import { DAY_MS } from '../utils/time';
 import { getDayStart, getZonedCalendarDate } from '../utils/timeZones';
-import { getScopeCondition, type AnalyticsScope } from './scope';
+import { getMatchSource, getTimeCondition, type AnalyticsScope } from './scope';
 
 /** Bounds the empty days that a date range adds on each side of its responses. */
 const MAX_PADDING_MS = 366 * DAY_MS;
@@ -46,9 +46,12 @@ export async function countResponsesPerDay(
 ): Promise<DayCount[]> {
   const { timeZone = 'UTC' } = scope.filter;
   const dates = await listDates(scope, now);
+  const source = scope.answerCondition
+    ? getMatchSource(scope)
+    : `${RESPONSES_SOURCE} AND ${getTimeCondition(scope)}`;
   const rows = await scope.queryRows<{ dateIndex: number; count: number }>(
     `SELECT width_bucket("submittedAt", $dayStarts::timestamptz[]) - 1 AS "dateIndex", count(*)::integer
-     ${RESPONSES_SOURCE} AND ${getScopeCondition(scope, 'responses')} GROUP BY 1`,
+     ${source} GROUP BY 1`,
     { dayStarts: dates.map(date => getDayStart(date, timeZone).toISOString()) },
   );
   const countsByIndex = new Map(rows.map(row => [row.dateIndex, row.count]));

@@ -129,6 +129,22 @@ describe('a running server', () => {
     expect((await client.get('/ready')).status).toBe(200);
   });
 
+  test.each([
+    ['/assets/missing.js', 'script', false],
+    ['/assets/missing.js', 'worker', true],
+    ['/assets/missing.js', 'document', true],
+    ['/app', 'script', true],
+  ])(
+    '%s requested as a %s has a content policy: %s',
+    async (url, destination, expected) => {
+      const { headers } = await client.get(url, {
+        headers: { 'Sec-Fetch-Dest': destination },
+      });
+      expect('content-security-policy' in headers).toBe(expected);
+      expect(headers['x-content-type-options']).toBe('nosniff');
+    },
+  );
+
   test('allows a page only its own script files', async () => {
     const policy = (await client.get('/app')).headers[
       'content-security-policy'

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import { waitForPendingMedia } from '../media/pendingMedia';
@@ -8,7 +8,7 @@ import { useEditor, useFillDispatch } from './hooks';
 import RespondentCard from './RespondentCard';
 import { SaveIndicator } from './SaveStatus';
 
-export default function FormFooter() {
+export default memo(function FormFooter() {
   const dispatch = useFillDispatch();
   const editor = useEditor();
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -42,4 +42,4 @@ export default function FormFooter() {
       {!isLongForm(editor.form) && <SaveIndicator isCentered />}
     </>
   );
-}
+});

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import AppText from '../components/AppText';
 import DraftNotice, { type DraftNoticeProps } from './DraftNotice';
 import FormTitle, { type FormTitleProps } from './FormTitle';
 import { useEditor } from './hooks';
 import OtherResponses from './OtherResponses';
 
-export default function FormHeader({
+export default memo(function FormHeader({
   logoUrl,
   isOutdated,
 }: FormTitleProps & DraftNoticeProps) {
@@ -19,4 +20,4 @@ export default function FormHeader({
       <OtherResponses />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState } from 'react';
+import { lazy, memo, Suspense, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -35,7 +35,7 @@ function AnswerProgress() {
   );
 }
 
-export default function FormToolbar() {
+export default memo(function FormToolbar() {
   const styles = useStyles();
   const { form } = useEditor();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -61,7 +61,7 @@ export default function FormToolbar() {
       )}
     </>
   );
-}
+});
 
 const useStyles = defineStyles(palette => ({
   toolbar: {

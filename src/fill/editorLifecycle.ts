@@ -20,11 +20,19 @@ interface Selection extends OpenedEditor {
 /** The response that each open editor holds, by `editorId`. */
 const selections = new Map<string, Selection>();
 
+/** Nothing else can hold the lock of a new ID, so the form does not wait for it to be granted. */
 function lockNewDraft(notice?: Selection['notice']): FillThunk<Selection> {
-  return async (_dispatch, _getState, { generateUuid, locks }) => {
+  return (_dispatch, _getState, { generateUuid, locks }) => {
     const responseId = generateUuid();
-    const releaseLock = await locks.acquireLock(responseId, 0);
-    return { responseId, isEditing: true, notice, releaseLock };
+    const acquisition = locks.acquireLock(responseId, 0);
+    const releaseLock = (): void =>
+      void acquisition.then(release => release?.());
+    return Promise.resolve({
+      responseId,
+      isEditing: true,
+      notice,
+      releaseLock,
+    });
   };
 }
 

@@ -11,7 +11,7 @@ import { useIdleCounter } from './useIdleCounter';
 
 /** Several screens of questions. The browser renders the rest, so a long form loads like a short one. */
 const MAX_SERVER_RENDERED_COUNT = 24;
-const HYDRATION_GROUP_SIZE = 4;
+const RENDERED_GROUP_SIZE = 4;
 const DEFERRED_GROUP_SIZE = 20;
 /** Bounds the DOM, whose size adds to the cost of each keystroke. */
 const MAX_BACKGROUND_GROUP_COUNT = 30;
@@ -86,7 +86,7 @@ export default memo(function PageQuestionList({
 }: QuestionListProps) {
   const renderedGroups = groupQuestions(
     questions.slice(0, MAX_SERVER_RENDERED_COUNT),
-    HYDRATION_GROUP_SIZE,
+    RENDERED_GROUP_SIZE,
   );
   const deferredGroups = groupQuestions(
     questions.slice(MAX_SERVER_RENDERED_COUNT),
@@ -96,9 +96,11 @@ export default memo(function PageQuestionList({
     <>
       {renderedGroups.map(group => (
         <div key={group.key} className="question-group">
-          <Suspense>
-            <Questions questions={group.questions} />
-          </Suspense>
+          {group.questions.map(question => (
+            <Suspense key={question.id}>
+              <FillQuestion question={question} />
+            </Suspense>
+          ))}
         </div>
       ))}
       <DeferredGroups groups={deferredGroups} />

@@ -19,14 +19,14 @@ export const ENTRY_PATHS = {
 
 export const RENDER_MODULE_PATH = 'web/render.tsx';
 
-/** The smaller chunk arrives first, and reads storage and compiles styles while the other downloads. */
+/**
+ * The smaller chunks arrive first, and compile styles and read storage while React DOM still downloads.
+ * The two library chunks stay cached across deploys.
+ */
 const FILL_CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
-  {
-    name: 'fill-start',
-    test: /react-native-web|startFillStore/,
-    tags: ['$initial'],
-  },
-  { name: 'fill', tags: ['$initial'] },
+  { name: 'fill-styles', test: /react-native-web/, tags: ['$initial'] },
+  { name: 'fill-form', test: /startFillStore|FillPage/, tags: ['$initial'] },
+  { name: 'fill-react-dom', test: /react-dom/, tags: ['$initial'] },
 ];
 
 type Chunk = Rolldown.OutputChunk;

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { LocalResponse, ResponseAddress } from './localResponse';
 import type { QueueRootState } from './types';
 
@@ -7,7 +8,7 @@ export function selectIsReady({ queue, session }: QueueRootState): boolean {
 
 /** Another account's work is neither shown nor sent; a guest's is, whoever is signed in. */
 function isAccessible(
-  { session }: QueueRootState,
+  { session }: Pick<QueueRootState, 'session'>,
   { userId }: ResponseAddress,
 ): boolean {
   return userId === null || userId === session.current?.userId;
@@ -21,14 +22,27 @@ export function selectResponse(
   return response && isAccessible(state, response) ? response : undefined;
 }
 
-/** Returns a new array of the drafts and pending responses, the latest change first. */
-export function selectUnsentResponses(state: QueueRootState): LocalResponse[] {
-  return Object.values(state.queue.responses)
-    .filter(
-      response =>
-        response.status !== 'submitted' && isAccessible(state, response),
-    )
-    .sort((left, right) => (left.updatedAt < right.updatedAt ? 1 : -1));
+// Several subscribers read this after every action.
+const listUnsentResponses = lruMemoize(
+  (
+    responses: Record<string, LocalResponse>,
+    session: QueueRootState['session'],
+  ) =>
+    Object.values(responses)
+      .filter(
+        response =>
+          response.status !== 'submitted' &&
+          isAccessible({ session }, response),
+      )
+      .sort((left, right) => (left.updatedAt < right.updatedAt ? 1 : -1)),
+);
+
+/** Returns the drafts and pending responses, the latest change first. */
+export function selectUnsentResponses({
+  queue,
+  session,
+}: QueueRootState): readonly LocalResponse[] {
+  return listUnsentResponses(queue.responses, session);
 }
 
 export function selectUnreadableCount(state: QueueRootState): number {

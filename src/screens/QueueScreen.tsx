@@ -1,4 +1,5 @@
 import { formatCount } from '@inkfield/core';
+import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import Banner from '../components/Banner';
@@ -9,6 +10,7 @@ import Screen from '../components/Screen';
 import { loadQueue } from '../queue/persistence';
 import {
   selectIsReady,
+  selectResponse,
   selectUnreadableCount,
   selectUnsentResponses,
 } from '../queue/selectors';
@@ -17,11 +19,22 @@ import { useOpenResponse } from '../queue/useOpenResponse';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { SPACING } from '../theme';
 
+/** Subscribes to its own response, so the list renders only when one is added or removed. */
+const QueueItem = memo(function QueueItem({ id }: { id: string }) {
+  const openResponse = useOpenResponse();
+  const response = useAppSelector(state => selectResponse(state, id));
+  return (
+    response && <UnsentResponseCard response={response} onOpen={openResponse} />
+  );
+});
+
 export default function QueueScreen() {
   const dispatch = useAppDispatch();
-  const openResponse = useOpenResponse();
   const isReady = useAppSelector(selectIsReady);
-  const responses = useAppSelector(selectUnsentResponses, shallowEqual);
+  const responseIds = useAppSelector(
+    state => selectUnsentResponses(state).map(({ id }) => id),
+    shallowEqual,
+  );
   const unreadableCount = useAppSelector(selectUnreadableCount);
   const hasLoadFailed = useAppSelector(state => state.queue.hasLoadFailed);
   const emptyState = isReady ? (
@@ -49,10 +62,10 @@ export default function QueueScreen() {
         </Banner>
       )}
       <FlatList
-        data={responses}
-        renderItem={({ item }) => (
-          <UnsentResponseCard response={item} onOpen={openResponse} />
-        )}
+        data={responseIds}
+        keyExtractor={id => id}
+        renderItem={({ item }) => <QueueItem id={item} />}
+        windowSize={5}
         ListHeaderComponent={
           unreadableCount > 0 ? (
             <Banner

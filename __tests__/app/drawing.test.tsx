@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { writeFile } from '@dr.pogodin/react-native-fs';
 import { Skia } from '@shopify/react-native-skia';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildSmoothPath } from '../../src/drawing/strokes';
+import { extendPath } from '../../src/drawing/strokes';
 import * as editorDialogModule from '../../src/media/EditorDialog';
 import { getMediaPath } from '../../src/platform/native/mediaPaths';
 import {
@@ -56,11 +56,11 @@ async function openSignaturePad() {
 
 test('a path curves through the midpoints and ends on the last point', () => {
   expect(
-    buildSmoothPath([
+    [
       { x: 0, y: 0 },
       { x: 10, y: 0 },
       { x: 10, y: 20 },
-    ]),
+    ].reduce(extendPath, null).data,
   ).toBe('M0.0 0.0l0.1 0Q10.0 0.0 10.0 10.0L10.0 20.0');
 });
 

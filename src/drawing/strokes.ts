@@ -30,20 +30,30 @@ function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
-/** Joins `points` with quadratic curves through their midpoints. One point gives a dot. */
-export function buildSmoothPath(points: readonly Point[]): string {
-  return points
-    .map((point, index) => {
-      if (index === 0) {
-        // The 2D canvas drops a segment of zero length, and its round cap with it.
-        return `M${formatPoint(point)}l0.1 0`;
-      }
-      const next = points[index + 1];
-      if (!next) {
-        return `L${formatPoint(point)}`;
-      }
-      const midpoint = { x: (point.x + next.x) / 2, y: (point.y + next.y) / 2 };
-      return `Q${formatPoint(point)} ${formatPoint(midpoint)}`;
-    })
-    .join('');
+export interface SmoothPath {
+  /** SVG path data. */
+  data: string;
+  /** The start of `data` that later points leave unchanged. */
+  prefix: string;
+  /** Absent while the path is a dot. */
+  endPoint?: Point;
+}
+
+/** Joins points with quadratic curves through their midpoints, in constant time for each. One point gives a dot. */
+export function extendPath(path: SmoothPath | null, point: Point): SmoothPath {
+  if (!path) {
+    // The 2D canvas drops a segment of zero length, and its round cap with it.
+    const dot = `M${formatPoint(point)}l0.1 0`;
+    return { data: dot, prefix: dot };
+  }
+  const { endPoint } = path;
+  let { prefix } = path;
+  if (endPoint) {
+    const midpoint = {
+      x: (endPoint.x + point.x) / 2,
+      y: (endPoint.y + point.y) / 2,
+    };
+    prefix += `Q${formatPoint(endPoint)} ${formatPoint(midpoint)}`;
+  }
+  return { data: `${prefix}L${formatPoint(point)}`, prefix, endPoint: point };
 }

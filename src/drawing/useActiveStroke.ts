@@ -1,5 +1,11 @@
 import { useRef, useState } from 'react';
-import { buildSmoothPath, type Pen, type Point, type Stroke } from './strokes';
+import {
+  extendPath,
+  type Pen,
+  type Point,
+  type SmoothPath,
+  type Stroke,
+} from './strokes';
 
 export interface StrokeInputProps {
   pen: Pen;
@@ -21,24 +27,26 @@ export function useActiveStroke({
   scale,
   onStroke,
 }: StrokeInputProps): ActiveStroke {
-  const pointsRef = useRef<Point[]>([]);
+  const pathRef = useRef<SmoothPath>(null);
   const [activeStroke, setActiveStroke] = useState<Stroke>();
-  const buildStroke = (): Stroke => ({
-    ...pen,
-    path: buildSmoothPath(pointsRef.current),
-  });
+  const buildStroke = (): Stroke | undefined =>
+    pathRef.current ? { ...pen, path: pathRef.current.data } : undefined;
   return {
     activeStroke,
     extendStroke(viewPoints) {
-      pointsRef.current.push(
-        ...viewPoints.map(({ x, y }) => ({ x: x / scale, y: y / scale })),
-      );
+      for (const { x, y } of viewPoints) {
+        pathRef.current = extendPath(pathRef.current, {
+          x: x / scale,
+          y: y / scale,
+        });
+      }
       setActiveStroke(buildStroke());
     },
     endStroke() {
-      if (pointsRef.current.length > 0) {
-        onStroke(buildStroke());
-        pointsRef.current = [];
+      const stroke = buildStroke();
+      if (stroke) {
+        onStroke(stroke);
+        pathRef.current = null;
         setActiveStroke(undefined);
       }
     },

@@ -25,6 +25,7 @@ beforeAll(async () => {
   server = await startFakeServer();
   form = await createMediaForm(server);
 });
+afterEach(() => jest.restoreAllMocks());
 afterAll(() => server.stop());
 
 async function storeMedia(kind, content, poster?) {
@@ -149,11 +150,13 @@ describe('photos', () => {
     },
   );
 
-  test('stores a JPEG with restart markers byte for byte', async () => {
+  test('stores a JPEG with restart markers byte for byte, without a worker', async () => {
+    const runTask = jest.spyOn(server.context.workerPool, 'runTask');
     const photo = readFixture('restart-markers.jpg');
     const { file, thumbnail } = await storeMedia('photo', photo);
     expect(file.equals(photo)).toBe(true);
     expect(await readPixel(thumbnail, 399, 299)).toEqual([1, 0, 0]);
+    expect(runTask).not.toHaveBeenCalled();
   });
 
   test('an accepted JPEG has a thumbnail although its last rows are damaged', async () => {

@@ -13,7 +13,7 @@ const POSTER_LONG_SIDE_PX = 960;
 export interface EncodedImage extends Size {
   content: Buffer;
   format: 'png' | 'baselineJpeg' | 'progressiveJpeg';
-  hasRestartMarkers?: boolean;
+  hasIrregularRestarts?: boolean;
 }
 
 /** Cameras write JPEGs that decode with warnings, so only errors and truncation are refused. */

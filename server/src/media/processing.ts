@@ -23,28 +23,19 @@ function unwrapOutput<Output>(result: TaskResult<Output>): Output {
   return result.output;
 }
 
-/**
- * Throws unless the baseline JPEG in `content` is readable. libjpeg finds every fatal error by the
- * first pixel, and can detect later damage only at restart markers. A file that has them is
- * decoded whole, which also gives its thumbnail.
- */
-async function verifyBaselineJpeg({
-  content,
-  hasRestartMarkers,
-}: EncodedImage): Promise<Buffer | null> {
-  const decoder = createDecoder(content);
-  if (hasRestartMarkers) {
-    return encodeThumbnail(decoder);
-  }
-  await decoder
+/** libjpeg finds every fatal error of a baseline JPEG by its first pixel. Its thumbnail is made on request. */
+async function verifyBaselineJpeg(
+  image: EncodedImage,
+): Promise<ProcessedMedia> {
+  await createDecoder(image.content)
     .extract({ left: 0, top: 0, width: 1, height: 1 })
     .raw()
     .toBuffer();
-  return null;
+  return { file: describeImage(image), thumbnail: null };
 }
 
 /**
- * What the apps send, a baseline JPEG within the photo size, decodes in bounded time. It is handled on
+ * What the apps send, a whole baseline JPEG within the photo size, decodes in bounded time. It is handled on
  * this process's thread pool, so that it never waits behind a video or PDF. Returns null for any other file.
  */
 async function convertBaselineJpeg<Output>(
@@ -57,7 +48,9 @@ async function convertBaselineJpeg<Output>(
   const content = await readContent(input);
   try {
     const image = await reuseJpeg(content);
-    return image?.format === 'baselineJpeg' ? await convert(image) : null;
+    return image?.format === 'baselineJpeg' && !image.hasIrregularRestarts
+      ? await convert(image)
+      : null;
   } catch {
     // The worker meets the same error, and decides whether it refuses the file.
     return null;
@@ -71,10 +64,7 @@ export async function convertImage(
   kind: MediaKind,
 ): Promise<ProcessedMedia> {
   return (
-    (await convertBaselineJpeg(input, async image => ({
-      file: describeImage(image),
-      thumbnail: await verifyBaselineJpeg(image),
-    }))) ??
+    (await convertBaselineJpeg(input, verifyBaselineJpeg)) ??
     unwrapOutput(await workerPool.runTask('processImage', { input, kind }))
   );
 }

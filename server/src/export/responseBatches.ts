@@ -17,26 +17,38 @@ export interface ExportedAnswer extends Omit<Answer, 'mediaId'> {
   file?: [fileKey: string, bytes: number];
 }
 
+/** Null if no answer has the field, as for most fields of any one question. */
+type FieldArray<Value> = (Value | null)[] | null;
+
 /** A batch's answers to one question, as parallel arrays. JSON for each answer would dominate an export's time. */
 interface AnswerArrays {
   questionId: string;
   responseIndexes: number[];
   orders: number[];
-  textValues: (string | null)[];
-  choiceLists: (string[] | null)[];
-  numberValues: (number | null)[];
-  dateValues: (string | null)[];
-  files: (ExportedAnswer['file'] | null)[];
+  textValues: FieldArray<string>;
+  choiceLists: FieldArray<string[]>;
+  numberValues: FieldArray<number>;
+  dateValues: FieldArray<string>;
+  files: FieldArray<ExportedAnswer['file']>;
 }
 
+function aggregateField(column: string, expression = column): string {
+  return `CASE WHEN count(${column}) > 0 THEN json_agg(${expression}) END`;
+}
+
+const FILE_SQL = `CASE WHEN "mediaId" IS NOT NULL THEN
+  (SELECT json_build_array("fileKey", bytes) FROM media WHERE id = "mediaId") END`;
+
+// `OFFSET 0` keeps an index lookup for each response, which the planner could replace by a table scan.
 const ANSWERS_SQL = `
   SELECT "questionId", json_agg(index - 1) AS "responseIndexes", json_agg("order") AS orders,
-         json_agg("textValue") AS "textValues", json_agg("choiceValues") AS "choiceLists",
-         json_agg("numberValue") AS "numberValues", json_agg("dateValue") AS "dateValues",
-         json_agg(CASE WHEN "mediaId" IS NOT NULL THEN
-           (SELECT json_build_array("fileKey", bytes) FROM media WHERE id = "mediaId") END) AS files
+         ${aggregateField('"textValue"')} AS "textValues",
+         ${aggregateField('"choiceValues"')} AS "choiceLists",
+         ${aggregateField('"numberValue"')} AS "numberValues",
+         ${aggregateField('"dateValue"')} AS "dateValues",
+         ${aggregateField('"mediaId"', FILE_SQL)} AS files
   FROM unnest($ids::uuid[]) WITH ORDINALITY r(id, index),
-       LATERAL (SELECT * FROM answers WHERE "responseId" = r.id ORDER BY "order") a
+       LATERAL (SELECT * FROM answers WHERE "responseId" = r.id OFFSET 0) a
   GROUP BY 1`;
 
 type PagedResponse = SummaryColumns & {
@@ -61,11 +73,11 @@ async function loadAnswers(
     row.responseIndexes.forEach((responseIndex, index) => {
       (answerLists[responseIndex] ??= [])[row.orders[index] ?? 0] = {
         questionId: row.questionId,
-        textValue: row.textValues[index] ?? undefined,
-        choiceValues: row.choiceLists[index] ?? undefined,
-        numberValue: row.numberValues[index] ?? undefined,
-        dateValue: row.dateValues[index] ?? undefined,
-        file: row.files[index] ?? undefined,
+        textValue: row.textValues?.[index] ?? undefined,
+        choiceValues: row.choiceLists?.[index] ?? undefined,
+        numberValue: row.numberValues?.[index] ?? undefined,
+        dateValue: row.dateValues?.[index] ?? undefined,
+        file: row.files?.[index] ?? undefined,
       };
     });
   }

@@ -24,7 +24,7 @@ const nodeProject = {
   },
   // These packages ship only as ES modules.
   transformIgnorePatterns: [
-    'node_modules/(?!(?:pg-boss|serialize-error|non-error|fast-check|pure-rand|helmet)/)',
+    'node_modules/(?!(?:pg-boss|serialize-error|non-error|fast-check|pure-rand|helmet|p-limit|yocto-queue)/)',
   ],
 };
 

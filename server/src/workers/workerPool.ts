@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import pLimit from 'p-limit';
 import { pool } from 'workerpool';
 import { createUnavailableError } from '../errors';
 import type { WorkerTasks } from './tasks';
@@ -32,17 +33,33 @@ export function createWorkerPool(workerCount: number): WorkerPool {
       serialization: 'advanced',
     },
   });
+  // Videos leave one worker free, so that a signature or a PDF never waits behind them.
+  const limitVideos = pLimit({
+    concurrency: Math.max(1, workerCount - 1),
+    rejectOnClear: true,
+  });
   return {
     async runTask(name, input) {
-      try {
-        return await processPool
+      const executeTask = async (): Promise<never> =>
+        await processPool
           .exec<(input: unknown) => never>(name, [input])
           .timeout(TASK_TIMEOUT_MS);
+      try {
+        if (name !== 'processVideo') {
+          return await executeTask();
+        }
+        if (limitVideos.pendingCount >= MAX_QUEUED_TASK_COUNT) {
+          throw new Error(
+            `The video queue is full: pendingCount=${limitVideos.pendingCount}`,
+          );
+        }
+        return await limitVideos(executeTask);
       } catch (error) {
         throw createUnavailableError(error);
       }
     },
     async stop() {
+      limitVideos.clearQueue();
       await processPool.terminate(true);
     },
   };

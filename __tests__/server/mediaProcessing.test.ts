@@ -346,6 +346,31 @@ describe('videos', () => {
     },
   );
 
+  /** Sets the length of both tracks' edit lists, as a trim without re-encoding does. */
+  function trimVideo(durationMs) {
+    const video = readFixture('h264.mp4');
+    for (const offset of [video.indexOf('elst'), video.lastIndexOf('elst')]) {
+      video.writeUInt32BE(durationMs, offset + 12);
+    }
+    return video;
+  }
+
+  test.each([
+    [1000, 1],
+    [0, 2],
+    [5000, 2],
+  ])(
+    'stores a 2 s clip whose edit list ends at %i ms with %i s',
+    async (durationMs, expectedSec) => {
+      const { row, file } = await storeMedia('video', trimVideo(durationMs));
+      expect(row.durationSec).toBe(expectedSec);
+      expect((await inspectVideo(file)).headerDurationSec).toBeCloseTo(
+        expectedSec,
+        0,
+      );
+    },
+  );
+
   test('does not count audio padding as duration', async () => {
     const { row } = await storeMedia('video', readFixture('hevc-gps.mov'));
     expect(row.durationSec).toBe(1);

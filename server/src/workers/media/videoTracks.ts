@@ -17,17 +17,30 @@ export interface TrackCursor {
   sink: EncodedPacketSink;
   packet: EncodedPacket | null;
   packetCount: number;
+  /** The last packet in decoding order that is presented. */
+  lastSequenceNumber: number;
   writePacket(packet: EncodedPacket): Promise<void>;
 }
 
 async function openTrack(
   track: InputTrack,
+  endTimeSec: number,
 ): Promise<Omit<TrackCursor, 'writePacket'>> {
-  const { packetCount } = await track.computePacketStats(MAX_PACKET_COUNT);
-  if (packetCount === 0 || packetCount >= MAX_PACKET_COUNT) {
-    throw new Error(`Unsupported track: packetCount=${packetCount}`);
-  }
   const sink = new EncodedPacketSink(track);
+  let packetCount = 0;
+  let lastSequenceNumber = -Infinity;
+  for await (const { timestamp, sequenceNumber } of sink.packets(
+    undefined,
+    undefined,
+    { metadataOnly: true },
+  )) {
+    if (++packetCount >= MAX_PACKET_COUNT) {
+      throw new Error(`Unsupported track: packetCount=${packetCount}`);
+    }
+    if (timestamp < endTimeSec) {
+      lastSequenceNumber = sequenceNumber;
+    }
+  }
   let packet = await sink.getFirstPacket();
   // A clip cut without re-encoding can start with frames that no player can decode.
   while (packet?.type === 'delta') {
@@ -36,19 +49,20 @@ async function openTrack(
   if (!packet) {
     throw new Error('The track has no key packet');
   }
-  return { sink, packet, packetCount };
+  return { sink, packet, packetCount, lastSequenceNumber };
 }
 
 export async function addVideoTrack(
   output: Output,
   track: InputVideoTrack,
+  endTimeSec: number,
 ): Promise<TrackCursor> {
   const codec = await track.getCodec();
   const decoderConfig = await track.getDecoderConfig();
   if (!codec || !decoderConfig) {
     throw new Error('The video codec is unsupported');
   }
-  const cursor = await openTrack(track);
+  const cursor = await openTrack(track, endTimeSec);
   const source = new EncodedVideoPacketSource(codec);
   output.addVideoTrack(source, {
     rotation: await track.getRotation(),
@@ -64,13 +78,14 @@ export async function addVideoTrack(
 export async function addAudioTrack(
   output: Output,
   track: InputAudioTrack,
+  endTimeSec: number,
 ): Promise<TrackCursor> {
   const codec = await track.getCodec();
   const decoderConfig = await track.getDecoderConfig();
   if (!codec || !decoderConfig) {
     throw new Error('The audio codec is unsupported');
   }
-  const cursor = await openTrack(track);
+  const cursor = await openTrack(track, endTimeSec);
   const source = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(source, {
     maximumPacketCount: cursor.packetCount,
@@ -99,6 +114,9 @@ export async function copyPackets(
     await cursor.writePacket(
       packet.clone({ timestamp: packet.timestamp - startTimeSec }),
     );
-    cursor.packet = await cursor.sink.getNextPacket(packet);
+    cursor.packet =
+      packet.sequenceNumber < cursor.lastSequenceNumber
+        ? await cursor.sink.getNextPacket(packet)
+        : null;
   }
 }

@@ -1,29 +1,14 @@
-import { open } from 'node:fs/promises';
 import { IsobmffInputFormat, type Input } from 'mediabunny';
+import { withBoxReader, type BoxReader } from './videoBoxes';
 
 const DURATION_TOLERANCE_SEC = 1;
 
-/** Walks the top-level boxes of ISO/IEC 14496-12. Vendors append trailers that are not boxes. */
-async function hasTruncatedMediaBox(inputPath: string): Promise<boolean> {
-  const handle = await open(inputPath);
-  try {
-    const { size: fileBytes } = await handle.stat();
-    const header = Buffer.alloc(16);
-    let offset = 0;
-    while (offset < fileBytes) {
-      await handle.read(header.fill(0), 0, header.length, offset);
-      const compactSize = header.readUInt32BE(0);
-      const boxBytes =
-        compactSize === 1 ? Number(header.readBigUInt64BE(8)) : compactSize;
-      if (boxBytes < 8) {
-        return false;
-      }
-      offset += boxBytes;
-    }
-    return offset > fileBytes && header.toString('latin1', 4, 8) === 'mdat';
-  } finally {
-    await handle.close();
-  }
+async function hasTruncatedMediaBox({
+  root,
+  listBoxes,
+}: BoxReader): Promise<boolean> {
+  const lastBox = (await listBoxes(root)).at(-1);
+  return lastBox?.type === 'mdat' && lastBox.endOffset > root.endOffset;
 }
 
 /** The demuxer reads a truncated file as a shorter clip, without an error. */
@@ -32,7 +17,7 @@ export async function isTruncated(
   inputPath: string,
 ): Promise<boolean> {
   if ((await input.getFormat()) instanceof IsobmffInputFormat) {
-    return hasTruncatedMediaBox(inputPath);
+    return withBoxReader(inputPath, hasTruncatedMediaBox);
   }
   const headerDurationSec = (await input.getDurationFromMetadata()) ?? 0;
   return (

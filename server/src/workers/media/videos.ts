@@ -21,6 +21,7 @@ import {
   type StreamTargetChunk,
 } from 'mediabunny';
 import type { ProcessedFile } from './types';
+import { readTrimEndSec } from './videoEdits';
 import { addAudioTrack, addVideoTrack, copyPackets } from './videoTracks';
 import { isTruncated } from './videoTruncation';
 
@@ -66,6 +67,7 @@ async function createFileTarget(outputPath: string): Promise<StreamTarget> {
 
 async function remuxInput(
   input: Input,
+  trimEndSec: number,
   outputPath: string,
 ): Promise<ProcessedFile> {
   const videoTrack = await input.getPrimaryVideoTrack();
@@ -82,8 +84,10 @@ async function remuxInput(
   const videoEndSec = await videoTrack.computeDuration();
   const endSec = await input.computeDuration(tracks);
   const durationSec =
-    (endSec - videoEndSec < AUDIO_PADDING_SEC ? videoEndSec : endSec) -
-    startTimeSec;
+    Math.min(
+      trimEndSec,
+      endSec - videoEndSec < AUDIO_PADDING_SEC ? videoEndSec : endSec,
+    ) - startTimeSec;
   assertVideoDuration(durationSec);
 
   const format = await selectOutputFormat(videoTrack, audioTrack);
@@ -91,9 +95,9 @@ async function remuxInput(
     format,
     target: await createFileTarget(outputPath),
   });
-  const cursors = [await addVideoTrack(output, videoTrack)];
+  const cursors = [await addVideoTrack(output, videoTrack, trimEndSec)];
   if (audioTrack) {
-    cursors.push(await addAudioTrack(output, audioTrack));
+    cursors.push(await addAudioTrack(output, audioTrack, trimEndSec));
   }
   await output.start();
   await copyPackets(cursors, startTimeSec);
@@ -121,7 +125,11 @@ export async function remuxVideo(inputPath: string): Promise<ProcessedFile> {
     if (await isTruncated(input, inputPath)) {
       throw new Error('The file is truncated');
     }
-    return await remuxInput(input, `${inputPath}.processed`);
+    return await remuxInput(
+      input,
+      await readTrimEndSec(input, inputPath),
+      `${inputPath}.processed`,
+    );
   } finally {
     input.dispose();
   }

@@ -11,7 +11,6 @@ import {
   createDecoder,
   describeImage,
   encodePoster,
-  encodeThumbnail,
   reuseJpeg,
   type EncodedImage,
 } from './imageFiles';

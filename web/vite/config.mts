@@ -19,10 +19,7 @@ export const ENTRY_PATHS = {
 
 export const RENDER_MODULE_PATH = 'web/render.tsx';
 
-/**
- * The smaller chunks arrive first, and compile styles and read storage while React DOM still downloads.
- * The two library chunks stay cached across deploys.
- */
+/** The smaller chunks arrive first, and compile styles and read storage while React DOM still downloads. */
 const FILL_CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
   { name: 'fill-styles', test: /react-native-web/, tags: ['$initial'] },
   { name: 'fill-form', test: /startFillStore|FillPage/, tags: ['$initial'] },

@@ -65,11 +65,17 @@ export interface CompileInput {
   images: ImageFile[];
 }
 
-/** Typst caches a linked image by its path and not its content, so no path is used twice. */
-function mountImage(content: Buffer): string {
-  const imagePath = `images/${randomUUID()}`;
+/**
+ * Returns the template's link to an image. Paths are reused, because Typst aborts at 65,536 distinct
+ * ones. It caches an SVG by its text and not by what it links to, so each link has a new `id`.
+ */
+function mountImage(
+  { content, aspectRatio }: PrintImage,
+  index: number,
+): { id: string; path: string; aspectRatio: number } {
+  const imagePath = `images/${index}`;
   compiler.mapShadow(path.join(TEMPLATE_DIRECTORY, imagePath), content);
-  return imagePath;
+  return { id: randomUUID(), path: imagePath, aspectRatio };
 }
 
 function typesetDocument(
@@ -78,10 +84,7 @@ function typesetDocument(
 ): Buffer {
   try {
     const images = Object.fromEntries(
-      printImages.map(({ name, content, aspectRatio }) => [
-        name,
-        { path: mountImage(content), aspectRatio },
-      ]),
+      printImages.map((image, index) => [image.name, mountImage(image, index)]),
     );
     const compilation = compiler.compile({
       mainFilePath: path.join(TEMPLATE_DIRECTORY, `${templateName}.typ`),

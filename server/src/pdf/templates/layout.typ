@@ -18,17 +18,17 @@
 #let has-image(name) = name in input.images
 
 // Typst decodes every pixel of a raster image, but copies one that an SVG links to into the PDF as it is.
-#let link-image(image-path) = bytes(
-  "<svg xmlns='http://www.w3.org/2000/svg' width='1' height='1'>"
-    + "<image width='1' height='1' preserveAspectRatio='none' href='" + image-path + "'/></svg>",
+#let link-image(source) = bytes(
+  "<svg xmlns='http://www.w3.org/2000/svg' id='" + source.id + "' width='1' height='1'>"
+    + "<image width='1' height='1' preserveAspectRatio='none' href='" + source.path + "'/></svg>",
 )
 
 // Fits the image `name` within `max-height` and the width of its container.
 #let render-image(name, max-height: 60mm, alt: none, stroke: 0.5pt + colors.divider) = layout(container => {
-  let (path: image-path, aspectRatio: aspect-ratio) = input.images.at(name)
-  let width = calc.min(container.width, max-height * aspect-ratio)
-  let size = (width: width, height: width / aspect-ratio)
-  block(stroke: stroke, outset: 0.25pt, image(link-image(image-path), format: "svg", fit: "stretch", alt: alt, ..size))
+  let source = input.images.at(name)
+  let width = calc.min(container.width, max-height * source.aspectRatio)
+  let size = (width: width, height: width / source.aspectRatio)
+  block(stroke: stroke, outset: 0.25pt, image(link-image(source), format: "svg", fit: "stretch", alt: alt, ..size))
 })
 
 // `facts` is an array of (label, value), shown side by side.

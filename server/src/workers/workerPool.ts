@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { pool } from 'workerpool';
 import { createUnavailableError } from '../errors';
 import type { WorkerTasks } from './tasks';
@@ -18,11 +18,14 @@ export interface WorkerPool {
   stop(): Promise<void>;
 }
 
+function createTaskQueue(concurrency: number): LimitFunction {
+  return pLimit({ concurrency, rejectOnClear: true });
+}
+
 export function createWorkerPool(workerCount: number): WorkerPool {
   const processPool = pool(path.join(__dirname, 'workerProcess.ts'), {
     workerType: 'process',
     maxWorkers: workerCount,
-    maxQueueSize: MAX_QUEUED_TASK_COUNT,
     forkOpts: {
       execArgv: [
         '--import',
@@ -33,33 +36,36 @@ export function createWorkerPool(workerCount: number): WorkerPool {
       serialization: 'advanced',
     },
   });
+  // The pool's own queue is left empty, because it does not advance after a worker crashes.
+  const taskQueue = createTaskQueue(workerCount);
   // Videos leave one worker free, so that a signature or a PDF never waits behind them.
-  const limitVideos = pLimit({
-    concurrency: Math.max(1, workerCount - 1),
-    rejectOnClear: true,
-  });
+  const videoQueue = createTaskQueue(Math.max(1, workerCount - 1));
   return {
     async runTask(name, input) {
-      const executeTask = async (): Promise<never> =>
-        await processPool
-          .exec<(input: unknown) => never>(name, [input])
-          .timeout(TASK_TIMEOUT_MS);
+      const enqueueTask = (): Promise<never> =>
+        taskQueue(
+          async () =>
+            await processPool
+              .exec<(input: unknown) => never>(name, [input])
+              .timeout(TASK_TIMEOUT_MS),
+        );
       try {
-        if (name !== 'processVideo') {
-          return await executeTask();
-        }
-        if (limitVideos.pendingCount >= MAX_QUEUED_TASK_COUNT) {
+        const queuedCount = taskQueue.pendingCount + videoQueue.pendingCount;
+        if (queuedCount >= MAX_QUEUED_TASK_COUNT) {
           throw new Error(
-            `The video queue is full: pendingCount=${limitVideos.pendingCount}`,
+            `The worker queue is full: queuedCount=${queuedCount}`,
           );
         }
-        return await limitVideos(executeTask);
+        return await (name === 'processVideo'
+          ? videoQueue(enqueueTask)
+          : enqueueTask());
       } catch (error) {
         throw createUnavailableError(error);
       }
     },
     async stop() {
-      limitVideos.clearQueue();
+      videoQueue.clearQueue();
+      taskQueue.clearQueue();
       await processPool.terminate(true);
     },
   };

@@ -31,7 +31,7 @@ test('queued tasks run after every worker is killed', async () => {
     runVideoTask(),
   ]);
   await new Promise(setImmediate);
-  listWorkers().forEach(worker => worker.kill('SIGKILL'));
+  listWorkers().forEach(({ pid }) => process.kill(pid, 'SIGKILL'));
 
   expect((await results).map(result => result.status)).toEqual([
     ...Array(2).fill('rejected'),
@@ -43,12 +43,12 @@ test('an image does not wait behind videos', async () => {
   const videos = Promise.all([runVideoTask(), runVideoTask(), runVideoTask()]);
   await new Promise(setImmediate);
   const videoWorkers = listWorkers();
-  videoWorkers.forEach(worker => worker.kill('SIGSTOP'));
+  videoWorkers.forEach(({ pid }) => process.kill(pid, 'SIGSTOP'));
   try {
     expect(videoWorkers).toHaveLength(1);
     expect(await runLogoTask()).toHaveProperty('output');
   } finally {
-    videoWorkers.forEach(worker => worker.kill('SIGCONT'));
+    videoWorkers.forEach(({ pid }) => process.kill(pid, 'SIGCONT'));
   }
   expect(await videos).toMatchObject(
     Array(3).fill({ refusalMessage: expect.stringContaining('121 seconds') }),

@@ -50,7 +50,7 @@ const AGGREGATE_QUERIES: Record<SummaryKind, (source: string) => string> = {
 /** By default PostgreSQL runs a statement in two workers and their leader. */
 const PROCESS_COUNT = 3;
 
-/** Groups the questions of `scope` by query. No group is larger than one process's share. */
+/** Groups the questions of `scope` by query. A group has at most 1 / `PROCESS_COUNT` of them, rounded up. */
 function groupQuestionIds({
   histories,
 }: AnalyticsScope): [SummaryKind, string[]][] {
@@ -79,7 +79,7 @@ export async function aggregateAnswers(
       const parameterName = `questionIds${scopeIndex}_${groupIndex}`;
       bind[parameterName] = questionIds;
       const source = `FROM answers
-        WHERE "questionId" = ANY($${parameterName}::uuid[]) AND ${getScopeCondition(scope, 'answers')}`;
+        WHERE "questionId" = ANY($${parameterName}::uuid[]) AND ${getScopeCondition(scope)}`;
       return `SELECT ${scopeIndex} AS "scopeIndex", "questionId", to_json(a) AS aggregate
         FROM (${AGGREGATE_QUERIES[summaryKind](source)}) a`;
     }),

@@ -59,7 +59,7 @@ export async function listAnswerRows(
   const keyset = decodeCursor(responseCursor);
   const conditions = [
     '"questionId" = $questionId',
-    getScopeCondition(scope, 'answers'),
+    getScopeCondition(scope),
     history.summaryKind === 'choices' && `"choiceMask" & ${OTHER_MASK} <> 0`,
     keyset && AFTER_CURSOR_CONDITION,
   ].filter(Boolean);

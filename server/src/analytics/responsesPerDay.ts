@@ -6,15 +6,19 @@ import { getMatchSource, getTimeCondition, type AnalyticsScope } from './scope';
 /** Bounds the empty days that a date range adds on each side of its responses. */
 const MAX_PADDING_MS = 366 * DAY_MS;
 
-const RESPONSES_SOURCE = `FROM responses WHERE "templateId" = $templateId AND status = 'submitted'`;
+function getResponseSource(scope: AnalyticsScope): string {
+  return `FROM responses
+    WHERE "templateId" = $templateId AND status = 'submitted' AND ${getTimeCondition(scope)}`;
+}
 
 /** Returns the days of the date range up to today; an open end stops at the outermost response. */
 async function listDates(scope: AnalyticsScope, now: Date): Promise<string[]> {
   const [extent] = await scope.queryRows<{
     min: Date | null;
     max: Date | null;
-  }>(`SELECT min("submittedAt"), max("submittedAt") ${RESPONSES_SOURCE}
-      AND "submittedAt" >= $startTime AND "submittedAt" < $endTime`);
+  }>(
+    `SELECT min("submittedAt"), max("submittedAt") ${getResponseSource(scope)}`,
+  );
   if (!extent?.min || !extent.max) {
     return [];
   }
@@ -48,7 +52,7 @@ export async function countResponsesPerDay(
   const dates = await listDates(scope, now);
   const source = scope.answerCondition
     ? getMatchSource(scope)
-    : `${RESPONSES_SOURCE} AND ${getTimeCondition(scope)}`;
+    : getResponseSource(scope);
   const rows = await scope.queryRows<{ dateIndex: number; count: number }>(
     `SELECT width_bucket("submittedAt", $dayStarts::timestamptz[]) - 1 AS "dateIndex", count(*)::integer
      ${source} GROUP BY 1`,

@@ -94,13 +94,9 @@ export function getMatchCondition(
     : 'true';
 }
 
-/** Returns the SQL condition that keeps the rows of `scope` in `responses` or `answers`. */
-export function getScopeCondition(
-  scope: AnalyticsScope,
-  tableName: 'responses' | 'answers',
-): string {
-  const responseIdColumn = tableName === 'responses' ? 'id' : '"responseId"';
-  return `${getTimeCondition(scope)} AND ${getMatchCondition(scope, responseIdColumn)}`;
+/** Returns the SQL condition that keeps the rows of `scope` in `answers`. */
+export function getScopeCondition(scope: AnalyticsScope): string {
+  return `${getTimeCondition(scope)} AND ${getMatchCondition(scope, '"responseId"')}`;
 }
 
 /**

@@ -13,7 +13,7 @@ import {
   encodePoster,
   reuseJpeg,
   type EncodedImage,
-} from './imageFiles';
+} from './imageEncoding';
 
 function unwrapOutput<Output>(result: TaskResult<Output>): Output {
   if ('refusalMessage' in result) {

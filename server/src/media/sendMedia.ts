@@ -17,7 +17,7 @@ import type { MediaRow } from '../models/Media';
 import { MEDIA_VARIANTS } from '../serializers/media';
 import { hashText } from '../utils/tokens';
 import { sendStream } from '../utils/streams';
-import { encodeThumbnail, openStoredImage } from './imageFiles';
+import { encodeThumbnail, openStoredImage } from './imageEncoding';
 import { getThumbnailSourceKey } from './storageKeys';
 
 const querySchema = object({

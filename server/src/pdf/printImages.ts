@@ -4,7 +4,7 @@ import {
   openStoredImage,
   readImageMetadata,
   THUMBNAIL_LONG_SIDE_PX,
-} from '../media/imageFiles';
+} from '../media/imageEncoding';
 import { mapConcurrently } from '../utils/streams';
 
 /** About 250 dots per inch at the widest that a photo is printed. */
@@ -75,14 +75,10 @@ async function readPrintImage(
   };
 }
 
-export async function readPrintImages(
+export function readPrintImages(
   files: readonly ImageFile[],
 ): Promise<PrintImage[]> {
-  const images: PrintImage[] = [];
-  for await (const image of mapConcurrently(files, IMAGE_CONCURRENCY, file =>
+  return mapConcurrently(files, IMAGE_CONCURRENCY, file =>
     readPrintImage(file, files.length),
-  )) {
-    images.push(image);
-  }
-  return images;
+  ).toArray();
 }

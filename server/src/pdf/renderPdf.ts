@@ -44,8 +44,7 @@ export function renderPdf(
     ? [...images, { name: 'logo', storageKey: logoKey }]
     : images;
   return withTemporaryDirectory(async directory => {
-    const imageFiles: ImageFile[] = [];
-    const copies = mapConcurrently(
+    const imageFiles = await mapConcurrently(
       allImages.entries(),
       CONCURRENT_READ_COUNT,
       async ([index, { storageKey, ...image }]) => {
@@ -56,10 +55,7 @@ export function renderPdf(
         );
         return { ...image, path: imagePath };
       },
-    );
-    for await (const imageFile of copies) {
-      imageFiles.push(imageFile);
-    }
+    ).toArray();
     return context.workerPool.runTask('compilePdf', {
       templateName,
       document: { title, paper: getPaperName(displayLocale.locale), data },

@@ -18,6 +18,6 @@ export function mapConcurrently<Item, Result>(
   items: Iterable<Item> | AsyncIterable<Item>,
   concurrency: number,
   mapItem: (item: Item) => Promise<Result>,
-): AsyncIterable<Result> {
+): AsyncIterable<Result> & { toArray(): Promise<Result[]> } {
   return Readable.from(items).map(mapItem, { concurrency });
 }

@@ -1,6 +1,6 @@
 import { assertPhotoPixelCount } from '@inkfield/core';
 import sharp, { type Sharp } from 'sharp';
-import { createDecoder, readImageMetadata } from '../../media/imageFiles';
+import { createDecoder, readImageMetadata } from '../../media/imageEncoding';
 
 // libvips also reads SVG, TIFF and other formats; only these decoders see uploaded bytes.
 sharp.block({ operation: ['VipsForeignLoad'] });

@@ -7,7 +7,7 @@ import {
   reuseJpeg,
   scaleImage,
   type EncodedImage,
-} from '../../media/imageFiles';
+} from '../../media/imageEncoding';
 import { openImage } from './imageDecoding';
 import type { ProcessedMedia } from './types';
 

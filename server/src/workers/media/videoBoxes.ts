@@ -1,6 +1,6 @@
 import { open, type FileHandle } from 'node:fs/promises';
 
-/** Bounds the memory that a crafted file takes; a recording with a fragment per frame has under a quarter. */
+/** Bounds memory for a crafted file. Two tracks of 120 s at 240 fragments a second have 115,200 boxes. */
 const MAX_BOX_COUNT = 500_000;
 
 /** A box of ISO/IEC 14496-12, the structure of MP4 and MOV. */
